@@ -1,0 +1,37 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@expo',
+  'expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'nativewind',
+  'standard-navigation',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    setupFiles: [
+      '<rootDir>/test/setup/hermes-intl.ts',
+      '<rootDir>/test/setup/fast-check.ts',
+      '<rootDir>/test/setup/native-modules.ts',
+    ],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/setup/empty-module.js',
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@dev/(.*)$': '<rootDir>/dev/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  };
+}
+
+module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
