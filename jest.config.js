@@ -11,12 +11,15 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+const NATIVE_CONFIG_TESTS = '<rootDir>/test/native/';
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: [NATIVE_CONFIG_TESTS],
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFiles: [
       '<rootDir>/test/setup/hermes-intl.ts',
@@ -34,4 +37,10 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
+/** These tests run build tools, not the app, so they need no platform preset. */
+const nativeConfigProject = { displayName: 'native', roots: [NATIVE_CONFIG_TESTS] };
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android'), nativeConfigProject],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,52 @@
+/**
+ * The permissions that each Maven artifact is known to add, including through its dependencies.
+ * Their manifests are not in node_modules, so a new artifact needs an entry here. Take its value
+ * from the manifest merger report of a release build (docs/release.md).
+ */
+export const MAVEN_ARTIFACT_PERMISSIONS: Record<string, string[]> = {
+  'androidx.annotation:annotation': [],
+  'androidx.appcompat:appcompat': [],
+  'androidx.compose.foundation:foundation-android': [],
+  'androidx.coordinatorlayout:coordinatorlayout': [],
+  'androidx.core:core': ['app.foredue.DYNAMIC_RECEIVER_NOT_EXPORTED_PERMISSION'],
+  'androidx.core:core-ktx': [],
+  'androidx.core:core-splashscreen': [],
+  'androidx.documentfile:documentfile': [],
+  'androidx.dynamicanimation:dynamicanimation-ktx': [],
+  'androidx.fragment:fragment-ktx': [],
+  'androidx.lifecycle:lifecycle-process': [],
+  'androidx.room:room-ktx': [],
+  'androidx.room:room-runtime': [],
+  'androidx.swiperefreshlayout:swiperefreshlayout': [],
+  'androidx.tracing:tracing-ktx': [],
+  'androidx.transition:transition-ktx': [],
+  'com.android.installreferrer:installreferrer': [
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  ],
+  'com.facebook.fresco:fresco': [],
+  'com.facebook.fresco:imagepipeline-okhttp3': [],
+  'com.facebook.fresco:middleware': [],
+  'com.facebook.react:react-android': [],
+  'com.facebook.react:react-native': [],
+  'com.google.android.material:material': [],
+  'com.google.code.gson:gson': [],
+  'com.google.firebase:firebase-messaging': [
+    'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.INTERNET',
+    'android.permission.POST_NOTIFICATIONS',
+    'android.permission.WAKE_LOCK',
+    'com.google.android.c2dm.permission.RECEIVE',
+  ],
+  'com.squareup.okhttp3:okhttp': [],
+  'com.squareup.okio:okio': [],
+  'com.squareup.zstd:zstd-kmp-okio': [],
+  'io.github.expo.kolibri:kolibri-android': [],
+  'io.github.expo.pika:pika-api': [],
+  'io.github.expo:expo-modules-v2-react': [],
+  'org.brotli:dec': [],
+  'org.jetbrains.kotlin:kotlin-reflect': [],
+  'org.jetbrains.kotlin:kotlin-stdlib': [],
+  'org.jetbrains.kotlinx:kotlinx-coroutines-android': [],
+  'org.jetbrains.kotlinx:kotlinx-coroutines-core': [],
+  'org.jetbrains.kotlinx:kotlinx-serialization-json': [],
+};
