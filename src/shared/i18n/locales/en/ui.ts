@@ -1,0 +1,22 @@
+export const ui = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  noMatches: 'Nothing matches. Check the spelling.',
+  select: 'Select',
+  fieldWithValue: '{{label}}, {{value}}',
+  addSubscription: 'Add subscription',
+  calendar: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
+    today: 'Today',
+    pickDate: 'Pick a date',
+    clearDate: 'Clear date',
+  },
+  timePickerTitle: 'Time of day',
+};

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+
+import { useTheme } from '@/shared/theme/use-theme';
+
+import { AppText } from './app-text';
+import { joinClassNames } from './class-names';
+import { Icon, type IconName } from './icon';
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  /** `compact` is a pill for headers, banners and cards. */
+  size?: 'regular' | 'compact';
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Replaces `label` for screen readers. */
+  'aria-label'?: string;
+  className?: string;
+}
+
+const VARIANTS = {
+  primary: { className: 'bg-accent', tone: 'onAccent' },
+  secondary: { className: 'bg-raised', tone: 'foreground' },
+  danger: { className: 'bg-danger', tone: 'onAccent' },
+  text: { className: undefined, tone: 'accent' },
+  dangerText: { className: undefined, tone: 'danger' },
+} as const;
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  'aria-label': ariaLabel,
+  className,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { tone, className: fillClassName } = VARIANTS[variant];
+  const isCompact = size === 'compact';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={ariaLabel ?? label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      className={joinClassNames(
+        'min-w-touch max-w-full flex-row items-center justify-center py-2 active:opacity-70',
+        isCompact ? 'min-h-touch gap-1.5 rounded-full' : 'min-h-field gap-2 rounded-field',
+        fillClassName && 'px-4',
+        fillClassName,
+        isDisabled && 'opacity-40',
+        className,
+      )}
+    >
+      {isLoading && <ActivityIndicator color={colors[tone]} />}
+      {!isLoading && icon && <Icon name={icon} size={isCompact ? 16 : 20} tone={tone} />}
+      <AppText
+        variant={isCompact ? 'caption' : 'control'}
+        weight="semibold"
+        tone={tone}
+        className="shrink text-center"
+      >
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

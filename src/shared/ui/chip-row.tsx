@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+interface ChipRowProps {
+  /** Names the group for screen readers. */
+  label: string;
+  role?: 'tablist' | 'radiogroup' | 'group';
+  children: ReactNode;
+}
+
+/** Scrolls from edge to edge of the screen. Its parent must have the side gutter. */
+export function ChipRow({ label, role = 'tablist', children }: ChipRowProps): ReactElement {
+  return (
+    <View className="-mx-gutter">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View role={role} aria-label={label} className="flex-row gap-2 px-gutter">
+          {children}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
