@@ -1,0 +1,6 @@
+import type { Formatters } from './formatters';
+import { useLocalization } from './use-localization';
+
+export function useFormatters(): Formatters {
+  return useLocalization().formatters;
+}
