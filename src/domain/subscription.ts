@@ -35,7 +35,7 @@ export interface Subscription extends PriceTerms {
   /** Identifier in the service catalog, which supplies the glyph and colour. */
   serviceId: string | null;
   status: SubscriptionStatus;
-  /** Null only for a trial, or for a record that was canceled or imported without a date. */
+  /** Null only while `trialEnd` is non-null. */
   nextRenewal: IsoDate | null;
   /** Day of the month (1-31) that month-based cycles return to after a shorter month. */
   anchorDay: number;

@@ -1,0 +1,100 @@
+import { isRecurringCycle } from './billing-cycle';
+import { getFirstBilling, getFollowingBilling, type Billing } from './billing-projection';
+import { getDayOfMonth, type IsoDate } from './iso-date';
+import { getNextBillingDate } from './key-date';
+import type { ChangeContext, Subscription } from './subscription';
+
+// Each transition returns its argument unchanged when the record's state does not allow it.
+
+type TransitionContext = Pick<ChangeContext, 'today' | 'now'>;
+
+export function canRenew({ status, cycle }: Subscription): boolean {
+  return status === 'active' && isRecurringCycle(cycle);
+}
+
+/** Records a payment for each billing, from the stored one on, for as long as `isPaid` holds. */
+function payBillings(
+  subscription: Subscription,
+  isPaid: (billing: Billing, billingIndex: number) => boolean,
+  { today, now }: TransitionContext,
+): Subscription {
+  if (!canRenew(subscription)) return subscription;
+  const payments = [...subscription.payments];
+  let billing = getFirstBilling(subscription, today);
+  let paidCount = 0;
+  while (isPaid(billing, paidCount)) {
+    const followingBilling = getFollowingBilling(subscription, billing, today);
+    if (!followingBilling) break;
+    const { date, price } = billing;
+    payments.push({ billingDate: date, amountMinor: price.priceMinor, currency: price.currency });
+    billing = followingBilling;
+    paidCount += 1;
+  }
+  if (paidCount === 0) return subscription;
+  return {
+    ...subscription,
+    nextRenewal: billing.date,
+    cancelDeadline: subscription.noticePeriod ? null : billing.deadline,
+    payments,
+    updatedAt: now,
+  };
+}
+
+/** Adds exactly one cycle to the stored date, early or late. */
+export function markRenewed(subscription: Subscription, context: TransitionContext): Subscription {
+  return payBillings(subscription, (_, billingIndex) => billingIndex === 0, context);
+}
+
+/** Renews until the next renewal is today or later. */
+export function catchUpRenewals(
+  subscription: Subscription,
+  context: TransitionContext,
+): Subscription {
+  return payBillings(subscription, ({ date }) => date < context.today, context);
+}
+
+/** The date that catching up reaches, or null unless the record is several cycles behind. */
+export function getCatchUpDate(subscription: Subscription, today: IsoDate): IsoDate | null {
+  const caughtUp = catchUpRenewals(subscription, { today, now: subscription.updatedAt });
+  const missedCount = caughtUp.payments.length - subscription.payments.length;
+  return missedCount > 1 ? caughtUp.nextRenewal : null;
+}
+
+function activateFrom(subscription: Subscription, date: IsoDate, now: string): Subscription {
+  return {
+    ...subscription,
+    status: 'active',
+    nextRenewal: date,
+    anchorDay: getDayOfMonth(date),
+    trialEnd: null,
+    canceledAt: null,
+    updatedAt: now,
+  };
+}
+
+export function convertTrial(subscription: Subscription, { now }: TransitionContext): Subscription {
+  if (subscription.status !== 'trial') return subscription;
+  return activateFrom(subscription, getNextBillingDate(subscription), now);
+}
+
+export function cancelSubscription(
+  subscription: Subscription,
+  { now }: TransitionContext,
+): Subscription {
+  if (subscription.status === 'canceled') return subscription;
+  return { ...subscription, status: 'canceled', canceledAt: now, updatedAt: now };
+}
+
+/** `nextRenewal` must be today or later. A deadline that has passed is dropped. */
+export function reactivateSubscription(
+  subscription: Subscription,
+  nextRenewal: IsoDate,
+  { today, now }: TransitionContext,
+): Subscription {
+  if (subscription.status !== 'canceled' || nextRenewal < today) return subscription;
+  const reactivated = activateFrom(subscription, nextRenewal, now);
+  const hasPastDeadline = reactivated.cancelDeadline !== null && reactivated.cancelDeadline < today;
+  return hasPastDeadline
+    ? { ...reactivated, cancelDeadline: null, deadlineAnchorDay: null }
+    : reactivated;
+}
