@@ -1,0 +1,8 @@
+// Supplies the `crypto.getRandomValues` that uuid calls and Hermes lacks.
+import 'react-native-get-random-values';
+
+import { v4 as createUuid } from 'uuid';
+
+export function createId(): string {
+  return createUuid();
+}
