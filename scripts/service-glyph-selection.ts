@@ -3,8 +3,8 @@ import * as simpleIcons from 'simple-icons';
 import { CATALOG_SERVICES } from '../src/domain/catalog/service-catalog';
 
 /**
- * Services whose Simple Icons slug is not their id without hyphens. Null marks a slug that
- * belongs to another brand of the same name.
+ * Services whose Simple Icons slug is not their id without hyphens. Null marks an icon of another
+ * brand with the same name (spectrum), or a wordmark that is illegible in a tile.
  */
 const SLUG_OVERRIDES: Record<string, string | null> = {
   'apple-fitness-plus': 'apple',
@@ -14,6 +14,7 @@ const SLUG_OVERRIDES: Record<string, string | null> = {
   'chess-com': 'chessdotcom',
   dashpass: 'doordash',
   'deliveroo-plus': 'deliveroo',
+  'der-spiegel': null,
   'discord-nitro': 'discord',
   'ea-play': 'ea',
   'fitbit-premium': 'fitbit',
@@ -36,11 +37,13 @@ const SLUG_OVERRIDES: Record<string, string | null> = {
   't-mobile': 'deutschetelekom',
   'telegram-premium': 'telegram',
   telekom: 'deutschetelekom',
+  'the-guardian': null,
   'the-new-york-times': 'newyorktimes',
   'uber-one': 'uber',
   'ubisoft-plus': 'ubisoft',
   'wordpress-com': 'wordpress',
   'youtube-premium': 'youtube',
+  'youtube-tv': 'youtube',
 };
 
 function getIconSlug(serviceId: string): string | null {
