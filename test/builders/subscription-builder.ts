@@ -1,5 +1,9 @@
 import type { ChangeContext, Subscription } from '@/domain/subscription';
-import { createSubscription } from '@/domain/subscription-editing';
+import {
+  createSubscription,
+  toSubscriptionInput,
+  updateSubscription,
+} from '@/domain/subscription-editing';
 import type { SubscriptionInput } from '@/domain/subscription-schema';
 
 export const TODAY = '2027-01-11';
@@ -44,4 +48,17 @@ export function buildSubscription(overrides: Partial<Subscription> = {}): Subscr
     canceledAt: overrides.status === 'canceled' ? context.now : null,
     ...overrides,
   };
+}
+
+/** Saves `subscription` through the form's path on `today`, with `overrides` entered. */
+export function editSubscription(
+  subscription: Subscription,
+  overrides: Partial<SubscriptionInput>,
+  {
+    today = TODAY,
+    priceEffectiveFrom = today,
+  }: { today?: string; priceEffectiveFrom?: string } = {},
+): Subscription {
+  const input = { ...toSubscriptionInput(subscription), ...overrides };
+  return updateSubscription(subscription, input, priceEffectiveFrom, buildContext(today));
 }
