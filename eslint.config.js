@@ -13,6 +13,8 @@ const LAYERS = [
   'domain',
 ];
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const NETWORK_METHODS = ['downloadFileAsync', 'getExpoPushTokenAsync', 'getDevicePushTokenAsync'];
+const NETWORK_MODULES = ['expo/fetch', 'expo-file-system/legacy'];
 const NETWORK_MESSAGE = 'The app has no network code paths.';
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', 'test/**'];
 
@@ -55,9 +57,15 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
-        ...NETWORK_GLOBALS.map((property) => ({ property, message: NETWORK_MESSAGE })),
+        ...[...NETWORK_GLOBALS, ...NETWORK_METHODS].map((property) => ({
+          property,
+          message: NETWORK_MESSAGE,
+        })),
       ],
-      'no-restricted-imports': ['error', { name: 'expo/fetch', message: NETWORK_MESSAGE }],
+      'no-restricted-imports': [
+        'error',
+        ...NETWORK_MODULES.map((name) => ({ name, message: NETWORK_MESSAGE })),
+      ],
     },
   },
   {
