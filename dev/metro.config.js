@@ -2,6 +2,15 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+// Expo's dev server calls this on every reload, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) =>
+    Object.assign(resolvers, { resolve, reject }),
+  );
+  return resolvers;
+};
+
 const repositoryRoot = path.resolve(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 

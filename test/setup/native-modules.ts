@@ -10,3 +10,17 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// The preset's `measureInWindow` never calls back, and the dropdown opens only once it is measured.
+jest
+  .requireActual('@react-native/jest-preset/jest/MockNativeMethods')
+  .default.measureInWindow.mockImplementation((callback: (...frame: number[]) => void) =>
+    callback(0, 0, 320, 52),
+  );
+
+// Fonts count as loaded, so icons render at once instead of updating state after a test's `act`.
+jest.mock('expo-font', () => ({
+  isLoaded: () => true,
+  loadAsync: () => Promise.resolve(),
+  useFonts: () => [true, null],
+}));

@@ -33,7 +33,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-      <ThemeScope className="flex-1 bg-background">{children}</ThemeScope>
+      <ThemeScope className="flex-1 overflow-hidden bg-background">{children}</ThemeScope>
     </ThemeContext>
   );
 }

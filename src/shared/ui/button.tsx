@@ -52,9 +52,9 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={onPress}
       className={joinClassNames(
-        'min-w-touch max-w-full flex-row items-center justify-center py-2 active:opacity-70',
+        'max-w-full flex-row items-center justify-center py-2 active:opacity-70',
         isCompact ? 'min-h-touch gap-1.5 rounded-full' : 'min-h-field gap-2 rounded-field',
-        fillClassName && 'px-4',
+        fillClassName ? 'px-4' : 'min-w-touch',
         fillClassName,
         isDisabled && 'opacity-40',
         className,

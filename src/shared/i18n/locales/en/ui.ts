@@ -1,6 +1,7 @@
 export const ui = {
   back: 'Back',
   close: 'Close',
+  dismiss: 'Dismiss',
   cancel: 'Cancel',
   done: 'Done',
   search: 'Search',

@@ -1,0 +1,109 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+
+import { LocalizationProvider } from '@/shared/i18n/localization-provider';
+
+import { DateField } from './date-field';
+import { SelectField } from './select-field';
+import { UiProviders } from './ui-providers';
+
+async function renderField(field: ReactElement): Promise<void> {
+  await render(
+    <LocalizationProvider language="en">
+      <UiProviders appearance="dark">{field}</UiProviders>
+    </LocalizationProvider>,
+  );
+}
+
+async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+describe('SelectField', () => {
+  const options = ['Music', 'École', 'C++ (books)'].map((label) => ({ value: label, label }));
+
+  async function openList(onChange = jest.fn()): Promise<void> {
+    await renderField(
+      <SelectField label="Category" options={options} value="Music" onChange={onChange} />,
+    );
+    await pressControl('button', 'Category, Music');
+  }
+
+  it('reports the pressed option', async () => {
+    const onChange = jest.fn();
+    await openList(onChange);
+
+    await pressControl('radio', 'École');
+
+    expect(onChange.mock.calls).toEqual([['École']]);
+  });
+
+  it('closes after a selection', async () => {
+    await openList();
+
+    await pressControl('radio', 'École');
+
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  it.each([
+    ['ECOL', 'École'],
+    ['++ (', 'C++ (books)'],
+  ])('finds only one option for the query %s', async (query, expectedLabel) => {
+    await openList();
+
+    await fireEvent.changeText(await screen.findByRole('searchbox'), query);
+
+    expect(screen.getByRole('radio')).toHaveAccessibleName(expectedLabel);
+  });
+});
+
+describe('DateField', () => {
+  async function openPicker(onChange = jest.fn()): Promise<void> {
+    await renderField(
+      <DateField
+        label="Next renewal"
+        value={null}
+        today="2027-01-11"
+        minDate="2027-01-11"
+        quickChoices={[{ label: 'In a week', date: '2027-01-18' }]}
+        onChange={onChange}
+      />,
+    );
+    await pressControl('button', 'Next renewal, Pick a date');
+  }
+
+  it('reports a day of a later month and year', async () => {
+    const onChange = jest.fn();
+    await openPicker(onChange);
+
+    await pressControl('button', 'Next year');
+    await pressControl('button', 'Next month');
+    await pressControl('button', /February 29, 2028/);
+
+    expect(onChange.mock.calls).toEqual([['2028-02-29']]);
+  });
+
+  it('reports the date of a quick choice', async () => {
+    const onChange = jest.fn();
+    await openPicker(onChange);
+
+    await pressControl('button', 'In a week');
+
+    expect(onChange.mock.calls).toEqual([['2027-01-18']]);
+  });
+
+  it('closes after one press on a day', async () => {
+    await openPicker();
+
+    await pressControl('button', /January 20/);
+
+    expect(screen.queryByRole('heading', { name: 'January 2027' })).toBeNull();
+  });
+
+  it('disables the days before minDate', async () => {
+    await openPicker();
+
+    expect(await screen.findByRole('button', { name: /January 10/ })).toBeDisabled();
+  });
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { playHaptic } from '@/shared/theme/haptics';
+import type { Tone } from '@/shared/theme/tokens';
+
+import { AppText } from './app-text';
+import { joinClassNames } from './class-names';
+import { getFieldBoxClasses } from './field';
+import { Icon, type IconName } from './icon';
+import { Toggle } from './toggle';
+
+interface SwitchFieldProps {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  icon?: IconName;
+  iconTone?: Tone;
+}
+
+export function SwitchField({
+  label,
+  isOn,
+  onChange,
+  icon,
+  iconTone = 'muted',
+}: SwitchFieldProps): ReactElement {
+  function handlePress(): void {
+    playHaptic('light');
+    onChange(!isOn);
+  }
+
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={handlePress}
+      className={joinClassNames(getFieldBoxClasses(), 'py-2 active:opacity-70')}
+    >
+      {icon && <Icon name={icon} size={18} tone={iconTone} />}
+      <AppText className="flex-1">{label}</AppText>
+      <Toggle isOn={isOn} />
+    </Pressable>
+  );
+}
