@@ -1,0 +1,172 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { hasReminders } from '@/domain/reminders/record-reminders';
+import type { PlannedReminder } from '@/domain/reminders/upcoming-reminders';
+import type { Clock } from '@/services/clock/clock';
+import {
+  createNoticeContent,
+  createSchedulerLabels,
+  TEST_REMINDER_ID,
+} from '@/services/reminders/notification-content';
+import { createReconciler, MIN_LEAD_MILLISECONDS } from '@/services/reminders/reminder-reconciler';
+import type {
+  ReminderPermission,
+  ReminderScheduler,
+} from '@/services/reminders/reminder-scheduler';
+import { createSerialQueue } from '@/services/serial-queue';
+import type { Repository } from '@/services/storage/repository';
+import type { Localization } from '@/shared/i18n/localization';
+
+import type { DataState, DataStore } from './data.store';
+
+export interface ReminderState {
+  permission: ReminderPermission;
+  hasSchedulingFailed: boolean;
+  /** Whether any record has reminders, as of the last reconciliation. */
+  needsReminders: boolean;
+  /** The reminders that the system holds, nearest first. */
+  upcomingReminders: readonly PlannedReminder[];
+  /** Keeps the schedule in step with the data and the clock. Returns the function that stops it. */
+  start: () => () => void;
+  /** Resolves once the schedule reflects the current data. Never rejects. */
+  reconcile: () => Promise<void>;
+  /** Shows the system's prompt, if it has one left, and resolves to the permission. Never rejects. */
+  requestPermission: () => Promise<ReminderPermission>;
+  sendTestReminder: () => Promise<'sent' | 'denied' | 'failed'>;
+  /** Removes every pending and delivered notification, after the data is erased. Never rejects. */
+  clearAll: () => Promise<void>;
+}
+
+export type ReminderStore = StoreApi<ReminderState>;
+
+export type ReminderWarning = 'denied' | 'notAsked' | 'failed';
+
+interface ReminderStoreOptions {
+  dataStore: DataStore;
+  scheduler: ReminderScheduler;
+  repository: Repository;
+  clock: Clock;
+  getLocalization: () => Localization;
+}
+
+/** Why reminders will not arrive; null when they will, or when no record has any. */
+export function selectReminderWarning(state: ReminderState): ReminderWarning | null {
+  if (!state.needsReminders) return null;
+  if (state.permission === 'denied') return 'denied';
+  if (state.hasSchedulingFailed && state.permission === 'granted') return 'failed';
+  return state.permission === 'undetermined' ? 'notAsked' : null;
+}
+
+function affectsSchedule(state: DataState, previous: DataState): boolean {
+  return (
+    state.loadStatus !== previous.loadStatus ||
+    state.subscriptions !== previous.subscriptions ||
+    state.timeZone !== previous.timeZone ||
+    state.settings.language !== previous.settings.language ||
+    state.settings.hideNotificationDetails !== previous.settings.hideNotificationDetails
+  );
+}
+
+export function createReminderStore(options: ReminderStoreOptions): ReminderStore {
+  const { dataStore, scheduler, clock, getLocalization } = options;
+  const enqueue = createSerialQueue();
+  const reconcileSchedule = createReconciler(options);
+  let waitingReconciliation: Promise<void> | null = null;
+  // Read once, from the data as loaded: a restored backup carries another phone's value.
+  let hasAsked: boolean | null = null;
+
+  return createStore<ReminderState>()((set, get) => {
+    async function refreshPermission(shouldPrompt: boolean): Promise<void> {
+      await scheduler.configure(createSchedulerLabels(getLocalization()));
+      set({ permission: await scheduler.getPermission() });
+      if (!shouldPrompt || get().permission !== 'undetermined') return;
+      set({ permission: await scheduler.requestPermission() });
+      hasAsked = true;
+      // If this write fails, the only cost is one more prompt after a restart.
+      await dataStore
+        .getState()
+        .updateSettings({ permissionAsked: true })
+        .catch(() => undefined);
+    }
+
+    async function runReconciliation(): Promise<void> {
+      // Data that is loading or unreadable looks empty, which would cancel every reminder.
+      if (dataStore.getState().loadStatus !== 'ready') return;
+      const { subscriptions, settings } = dataStore.getState();
+      const needsReminders = subscriptions.some(hasReminders);
+      hasAsked ??= settings.permissionAsked;
+      try {
+        await refreshPermission(needsReminders && !hasAsked);
+        // Scheduling goes ahead without permission, so that granting it in the system's settings
+        // is enough, with no return to the app.
+        const { upcomingReminders, isComplete } = await reconcileSchedule(subscriptions, {
+          localization: getLocalization(),
+          hideDetails: settings.hideNotificationDetails,
+        });
+        set({ needsReminders, upcomingReminders, hasSchedulingFailed: !isComplete });
+      } catch {
+        set({ needsReminders, hasSchedulingFailed: true });
+      }
+    }
+
+    /** Requests that arrive before a run has started share that run. */
+    function reconcile(): Promise<void> {
+      waitingReconciliation ??= enqueue(() => {
+        waitingReconciliation = null;
+        return runReconciliation();
+      });
+      return waitingReconciliation;
+    }
+
+    /** Runs `task` in turn. The reconciliation that follows repairs or reports a failure. */
+    async function runThenReconcile(task: () => Promise<void>): Promise<void> {
+      await enqueue(task).catch(() => undefined);
+      await reconcile();
+    }
+
+    async function scheduleTestReminder(): Promise<void> {
+      const { title, body, data } = createNoticeContent('test', getLocalization());
+      const fireAt = new Date(clock.getNow().getTime() + MIN_LEAD_MILLISECONDS);
+      await scheduler.schedule(TEST_REMINDER_ID, fireAt, title, body, data);
+    }
+
+    return {
+      permission: 'undetermined',
+      hasSchedulingFailed: false,
+      needsReminders: false,
+      upcomingReminders: [],
+      reconcile,
+
+      start: () => {
+        const unsubscribeFromData = dataStore.subscribe((state, previous) => {
+          if (affectsSchedule(state, previous)) void reconcile();
+        });
+        const unsubscribeFromClock = clock.subscribe(() => void reconcile());
+        void reconcile();
+        return () => {
+          unsubscribeFromData();
+          unsubscribeFromClock();
+        };
+      },
+
+      requestPermission: async () => {
+        await runThenReconcile(() => refreshPermission(true));
+        return get().permission;
+      },
+
+      sendTestReminder: async () => {
+        if ((await get().requestPermission()) !== 'granted') return 'denied';
+        return enqueue(scheduleTestReminder).then(
+          () => 'sent' as const,
+          () => 'failed' as const,
+        );
+      },
+
+      clearAll: () =>
+        runThenReconcile(async () => {
+          await scheduler.cancelAll();
+          await scheduler.dismissAll();
+        }),
+    };
+  });
+}
