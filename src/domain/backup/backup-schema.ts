@@ -1,0 +1,117 @@
+import * as z from 'zod/mini';
+
+import { findCategoryNameError, isBuiltInCategoryId } from '@/domain/category';
+import { isIsoDate } from '@/domain/iso-date';
+import { LANGUAGES } from '@/domain/language';
+import { APPEARANCES } from '@/domain/settings';
+import { sortOffsets } from '@/domain/subscription-editing';
+import {
+  currencySchema,
+  dateSchema,
+  priceRangeRule,
+  priceTermsShape,
+  reminderOffsetsSchema,
+  subscriptionShape,
+  timeSchema,
+} from '@/domain/subscription-schema';
+
+const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
+/** Instants are compared as strings, so only the form that `Date#toISOString` writes is valid. */
+const instantSchema = z
+  .string()
+  .check(z.refine((text) => INSTANT_PATTERN.test(text) && isIsoDate(text.slice(0, 10))));
+const idSchema = z.string().check(z.regex(/^[ -~]{1,100}$/));
+const amountSchema = z.int().check(z.nonnegative());
+const dayOfMonthSchema = z.int().check(z.minimum(1), z.maximum(31));
+const sortedOffsetsSchema = reminderOffsetsSchema.check(z.overwrite(sortOffsets));
+
+const priceChangeSchema = z
+  .object({
+    id: idSchema,
+    ...priceTermsShape,
+    effectiveFrom: dateSchema,
+    recordedAt: instantSchema,
+  })
+  .check(priceRangeRule);
+
+const priceHistorySchema = z.array(priceChangeSchema).check(
+  z.minLength(1),
+  z.refine((entries) => new Set(entries.map(({ id }) => id)).size === entries.length),
+);
+
+const paymentSchema = z.object({
+  billingDate: dateSchema,
+  amountMinor: amountSchema,
+  currency: currencySchema,
+});
+
+export const subscriptionRecordSchema = z
+  .object({
+    id: idSchema,
+    ...subscriptionShape,
+    reminderOffsets: sortedOffsetsSchema,
+    status: z.enum(['active', 'trial', 'canceled']),
+    anchorDay: dayOfMonthSchema,
+    deadlineAnchorDay: z.nullable(dayOfMonthSchema),
+    canceledAt: z.nullable(instantSchema),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+    priceHistory: priceHistorySchema,
+    payments: z.array(paymentSchema),
+  })
+  .check(
+    priceRangeRule,
+    z.refine(
+      ({ status, trialEnd }) =>
+        status === 'canceled' || (status === 'trial') === (trialEnd !== null),
+      { path: ['trialEnd'] },
+    ),
+    z.refine(
+      ({ nextRenewal, trialEnd }) =>
+        nextRenewal === null ? trialEnd !== null : trialEnd === null || nextRenewal >= trialEnd,
+      { path: ['nextRenewal'] },
+    ),
+    z.refine(({ status, canceledAt }) => (status === 'canceled') === (canceledAt !== null), {
+      path: ['canceledAt'],
+    }),
+    z.refine(
+      ({ cancelDeadline, noticePeriod }) => cancelDeadline === null || noticePeriod === null,
+      {
+        path: ['cancelDeadline'],
+      },
+    ),
+  );
+
+export const categoryRecordSchema = z
+  .object({
+    id: idSchema,
+    name: z.nullable(z.string()),
+    color: z.string().check(z.regex(/^#[\dA-F]{6}$/i)),
+    builtIn: z.boolean(),
+  })
+  .check(
+    z.refine(({ id, builtIn }) => builtIn === isBuiltInCategoryId(id), { path: ['builtIn'] }),
+    z.refine(({ name, builtIn }) => (name === null ? builtIn : !findCategoryNameError(name, [])), {
+      path: ['name'],
+    }),
+  );
+
+const settingsSchema = z.object({
+  defaultOffsets: sortedOffsetsSchema,
+  defaultTime: timeSchema,
+  defaultCurrency: currencySchema,
+  lastUsedCurrency: currencySchema,
+  hideNotificationDetails: z.boolean(),
+  appearance: z.enum(APPEARANCES),
+  language: z.enum([...LANGUAGES, 'system']),
+  monthlyBudgets: z.record(currencySchema, amountSchema),
+});
+
+/** The records are validated one by one afterwards, so that a long list can report progress. */
+export const envelopeSchema = z.object({
+  createdAt: instantSchema,
+  settings: settingsSchema,
+  categories: z.array(z.unknown()),
+  subscriptions: z.array(z.unknown()),
+});
