@@ -43,6 +43,24 @@ export class NodeDatabase implements SqlDatabase {
     rmSync(this.path);
   }
 
+  async countStatements(task: () => Promise<unknown>): Promise<number> {
+    let statementCount = 0;
+    this.onStatement = () => {
+      statementCount += 1;
+    };
+    await task();
+    return statementCount;
+  }
+
+  /** Makes one statement throw. `statementIndex` is 0 for the next statement. */
+  failStatement(statementIndex: number): void {
+    let statementCount = 0;
+    this.onStatement = () => {
+      statementCount += 1;
+      if (statementCount === statementIndex + 1) throw new Error('Injected statement failure.');
+    };
+  }
+
   /** Runs `source` on the open connection, bypassing the repository. */
   execute(source: string): void {
     if (!this.driver) throw new Error(`Database ${this.path} is not open.`);

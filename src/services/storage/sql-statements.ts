@@ -17,6 +17,11 @@ function createPlaceholders(valueCount: number): string {
   return `(${Array(valueCount).fill('?').join(', ')})`;
 }
 
+/** expo-sqlite ends a string at U+0000, which would drop the text after it. */
+function replaceNullCharacters(value: SqlValue): SqlValue {
+  return typeof value === 'string' ? value.replaceAll('\0', '\uFFFD') : value;
+}
+
 /**
  * Inserts `rows`, which share one key order, and updates those whose primary key exists.
  * `INSERT OR REPLACE` would delete their child rows.
@@ -33,7 +38,7 @@ export async function upsertRows(
     await connection.runAsync(
       `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${tuples}
        ON CONFLICT DO UPDATE SET ${assignments}`,
-      batch.flatMap((row) => Object.values(row)),
+      batch.flatMap((row) => Object.values(row).map(replaceNullCharacters)),
     );
   }
 }

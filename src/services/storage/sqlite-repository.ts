@@ -14,7 +14,9 @@ function toStorageError(error: unknown): StorageError {
   if (message.includes('database or disk is full')) {
     return new StorageError('full', message, { cause: error });
   }
-  const isCorrupt = /file is not a database|disk image is malformed/.test(message);
+  // A SyntaxError comes from a JSON column.
+  const isCorrupt =
+    error instanceof SyntaxError || /file is not a database|disk image is malformed/.test(message);
   return new StorageError(isCorrupt ? 'corrupt' : 'failed', message, { cause: error });
 }
 
