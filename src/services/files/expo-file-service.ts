@@ -38,7 +38,7 @@ function findUnusedName(directory: Directory, name: string): string {
   const usedNames = new Set(directory.list().map((entry) => entry.name));
   let unusedName = name;
   for (let copyNumber = 2; usedNames.has(unusedName); copyNumber += 1) {
-    unusedName = name.replace(/\.\w+$/, ` (${copyNumber})$&`);
+    unusedName = name.replace(/\.\w+$/, `-${copyNumber}$&`);
   }
   return unusedName;
 }
