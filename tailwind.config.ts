@@ -1,3 +1,4 @@
+import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 
 import {
@@ -20,7 +21,7 @@ function mapTokens<Input, Output>(
 
 export default {
   content: ['./src/**/*.{ts,tsx}', './dev/**/*.tsx', '!./dev/node_modules/**'],
-  presets: [require('nativewind/preset')],
+  presets: [nativewindPreset],
   darkMode: 'class',
   corePlugins: {
     // Android needs one font family per weight, so `font-semibold` selects a family.

@@ -65,6 +65,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={TOAST_CONFIG}
+      type={TOAST_TYPE}
       position="bottom"
       bottomOffset={bottomPadding + BOTTOM_BAR_CLEARANCE}
       keyboardOffset={BOTTOM_BAR_CLEARANCE}

@@ -1,0 +1,30 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { showToast } from './toast';
+import { UiProviders } from './ui-providers';
+
+const undoRenewal = jest.fn();
+
+beforeEach(async () => {
+  undoRenewal.mockClear();
+  await render(<UiProviders appearance="dark">{null}</UiProviders>);
+  await act(() => {
+    showToast({ message: 'Netflix renewed', action: { label: 'Undo', onPress: undoRenewal } });
+  });
+});
+
+it('shows its message as an alert', () => {
+  expect(screen.getByRole('alert')).toHaveTextContent('Netflix renewed');
+});
+
+it('runs its action when the button is pressed', async () => {
+  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(undoRenewal).toHaveBeenCalledTimes(1);
+});
+
+it('disappears after its action', async () => {
+  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
