@@ -4,6 +4,8 @@ declare module '*.css';
 
 // The package ships an empty declaration file for this entry.
 declare module 'nativewind/preset' {
-  const preset: Partial<import('tailwindcss').Config>;
+  import type { Config } from 'tailwindcss';
+
+  const preset: Partial<Config>;
   export default preset;
 }
