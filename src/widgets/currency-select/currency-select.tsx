@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CURRENCY_CODES, type CurrencyCode } from '@/domain/currency';
+import { useLabels } from '@/shared/i18n/use-labels';
+import { SelectField } from '@/shared/ui/select-field';
+
+interface CurrencySelectProps {
+  value: CurrencyCode;
+  onChange: (currency: CurrencyCode) => void;
+  variant?: 'field' | 'pill';
+  /** Defaults to "Currency". */
+  label?: string;
+  /** Replaces the trigger, for example with a `ListRow`. */
+  renderTrigger?: (openList: () => void) => ReactElement;
+}
+
+export function CurrencySelect({ label, ...selectProps }: CurrencySelectProps): ReactElement {
+  const { t } = useTranslation('form');
+  const { getCurrencyName } = useLabels();
+  const options = CURRENCY_CODES.map((currency) => ({
+    value: currency,
+    label: currency,
+    description: getCurrencyName(currency),
+  }));
+
+  return <SelectField {...selectProps} label={label ?? t('price.currency')} options={options} />;
+}

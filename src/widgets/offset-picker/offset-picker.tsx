@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { sortOffsets } from '@/domain/subscription-editing';
+import { LIMITS } from '@/domain/subscription-schema';
+import { useLabels } from '@/shared/i18n/use-labels';
+import { Chip } from '@/shared/ui/chip';
+import { FieldError } from '@/shared/ui/field-error';
+
+import { CustomOffsetField } from './custom-offset-field';
+
+interface OffsetPickerProps {
+  offsets: readonly number[];
+  /** Receives valid offsets in descending order. */
+  onChange: (offsets: number[]) => void;
+}
+
+const PRESET_OFFSETS = [0, 1, 3, 7, 14, 30];
+
+export function OffsetPicker({ offsets, onChange }: OffsetPickerProps): ReactElement {
+  const { t } = useTranslation('form');
+  const { getOffsetsLabel } = useLabels();
+  const [isCustomOpen, setIsCustomOpen] = useState(false);
+  const [isRefused, setIsRefused] = useState(false);
+
+  const isFull = offsets.length >= LIMITS.reminderOffsetCount;
+  const chipOffsets = sortOffsets([...new Set([...PRESET_OFFSETS, ...offsets])]).reverse();
+
+  function toggleOffset(offset: number): void {
+    const isSelected = offsets.includes(offset);
+    setIsCustomOpen(false);
+    setIsRefused(!isSelected && isFull);
+    if (isSelected) onChange(offsets.filter((other) => other !== offset));
+    else if (!isFull) onChange(sortOffsets([...offsets, offset]));
+  }
+
+  function toggleCustomField(): void {
+    setIsRefused(!isCustomOpen && isFull);
+    setIsCustomOpen(!isCustomOpen && !isFull);
+  }
+
+  return (
+    <View className="gap-1">
+      <View role="group" aria-label={t('offsets.label')} className="flex-row flex-wrap gap-x-1.5">
+        {chipOffsets.map((offset) => (
+          <Chip
+            key={offset}
+            role="checkbox"
+            variant="tinted"
+            isDense
+            label={String(offset)}
+            aria-label={getOffsetsLabel([offset])}
+            isSelected={offsets.includes(offset)}
+            onPress={() => toggleOffset(offset)}
+          />
+        ))}
+        <Chip
+          variant="tinted"
+          isDense
+          icon="add"
+          aria-label={t('offsets.addCustom')}
+          isSelected={isCustomOpen}
+          onPress={toggleCustomField}
+        />
+      </View>
+      {isCustomOpen && (
+        <CustomOffsetField
+          offsets={offsets}
+          onChange={onChange}
+          onClose={() => setIsCustomOpen(false)}
+        />
+      )}
+      {isRefused && (
+        <FieldError message={t('offsets.tooMany', { max: LIMITS.reminderOffsetCount })} />
+      )}
+    </View>
+  );
+}
