@@ -1,15 +1,24 @@
 import { isRecurringCycle } from './billing-cycle';
 import { getFirstBilling, getFollowingBilling, type Billing } from './billing-projection';
 import { getDayOfMonth, type IsoDate } from './iso-date';
-import { getNextBillingDate } from './key-date';
+import { getNextBillingDate, isOverdue } from './key-date';
 import type { ChangeContext, Subscription } from './subscription';
 
 // Each transition returns its argument unchanged when the record's state does not allow it.
 
 type TransitionContext = Pick<ChangeContext, 'today' | 'now'>;
 
+export type PrimaryAction = 'renew' | 'convert' | 'end';
+
 export function canRenew({ status, cycle }: Subscription): boolean {
   return status === 'active' && isRecurringCycle(cycle);
+}
+
+/** The step that moves a record past its key date. `end` applies to a past one-time record. */
+export function getPrimaryAction(subscription: Subscription, today: IsoDate): PrimaryAction | null {
+  if (subscription.status === 'trial') return 'convert';
+  if (canRenew(subscription)) return 'renew';
+  return isOverdue(subscription, today) ? 'end' : null;
 }
 
 /** Records a payment for each billing, from the stored one on, for as long as `isPaid` holds. */
@@ -43,6 +52,15 @@ function payBillings(
 /** Adds exactly one cycle to the stored date, early or late. */
 export function markRenewed(subscription: Subscription, context: TransitionContext): Subscription {
   return payBillings(subscription, (_, billingIndex) => billingIndex === 0, context);
+}
+
+/** Renews every billing up to and including `billingDate`, so a repeated call changes nothing. */
+export function renewThrough(
+  subscription: Subscription,
+  billingDate: IsoDate,
+  context: TransitionContext,
+): Subscription {
+  return payBillings(subscription, ({ date }) => date <= billingDate, context);
 }
 
 /** Renews until the next renewal is today or later. */

@@ -1,1 +1,66 @@
-export const actions = {};
+export const actions = {
+  primary: {
+    renew: 'Mark renewed',
+    convert: 'Trial converted',
+    end: 'Mark as ended',
+  },
+  renewed: '{{name}} renewed. Next: {{date}}',
+  converted: '{{name}} is now a paid plan',
+  ended: '{{name}} marked as ended',
+  catchUpTo: 'Catch up to {{date}}',
+  caughtUp_one: '{{count}} subscription caught up',
+  caughtUp_other: '{{count}} subscriptions caught up',
+  changedMeanwhile: 'This was just changed. Check it and try again.',
+  undone: 'Change undone',
+  undoRefused: 'Could not undo, because something has changed since.',
+  cancel: {
+    title: 'Mark {{name}} as canceled?',
+    message:
+      'This stops its reminders and takes it out of your totals. You still need to cancel with {{name}}.',
+    instructionsTitle: 'How to cancel',
+    methodWithDetails: '{{method}}: {{details}}',
+    deadline: 'Cancel by {{date}}',
+    keep: 'Keep it',
+    confirm: 'Mark canceled',
+    done: '{{name}} marked as canceled',
+  },
+  reactivate: {
+    label: 'Reactivate',
+    title: 'Reactivate {{name}}',
+    renewalMessage: 'Pick the date of its next renewal.',
+    expiryMessage: 'Pick the date on which it expires.',
+    today: 'Today',
+    nextCycle: 'One cycle from today',
+    previousDate: 'Keep {{date}}',
+    done: '{{name}} is active again',
+  },
+  deleteSubscription: {
+    title: 'Delete {{name}}?',
+    message:
+      'This also deletes its price history, payments and reminders, and cannot be undone. It does not cancel anything with the provider.',
+    keep: 'Keep it',
+    done: '{{name}} deleted',
+  },
+  deletePrice: {
+    label: 'Remove price {{price}} from {{date}}',
+    title: 'Remove the current price?',
+    message: 'The price of {{name}} goes back to {{price}} ({{cycle}}).',
+    keep: 'Keep it',
+    confirm: 'Remove price',
+    done: 'Price removed',
+  },
+  deletePayment: {
+    label: 'Remove payment of {{amount}} on {{date}}',
+    done: 'Payment removed',
+  },
+  notFound: {
+    title: 'Subscription not found',
+    message: 'It may have been deleted.',
+    action: 'Go back',
+  },
+  notification: {
+    deleted: 'That subscription has been deleted.',
+    alreadyRenewed: '{{name}} is already marked renewed for {{date}}.',
+    notRenewable: '{{name}} has changed since that reminder, so it was not marked renewed.',
+  },
+};
