@@ -25,6 +25,7 @@ function createProject(platform) {
       '<rootDir>/test/setup/hermes-intl.ts',
       '<rootDir>/test/setup/fast-check.ts',
       '<rootDir>/test/setup/native-modules.ts',
+      '@shopify/flash-list/jestSetup',
     ],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/setup/empty-module.js',
