@@ -1,1 +1,167 @@
-export const backup = {};
+export const backup = {
+  title: 'Back up and restore',
+  lastBackup: {
+    label: 'Last backup',
+    never: 'Never',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    daysAgo_one: '{{count}} day ago',
+    daysAgo_other: '{{count}} days ago',
+    dateTime: '{{date}} at {{time}}',
+    missing: 'Your list exists only on this phone. A backup keeps it safe if the phone is lost.',
+    nothingToSave: 'There is nothing to back up yet. Add a subscription, or restore a backup.',
+  },
+  suggestion: {
+    title: 'Keep a copy of your list',
+    message: 'It is stored only on this phone, and has no recent backup.',
+    action: 'Back up now',
+    dismiss: 'Dismiss the backup suggestion',
+  },
+  export: {
+    save: 'Save to a folder',
+    share: 'Share',
+    shareBackup: 'Share backup',
+    note: 'One file holds your subscriptions, history, categories and settings. It is not encrypted, so keep it somewhere private, away from this phone.',
+    preparing: 'Preparing the backup',
+    backupSaved: 'Backup saved',
+    saveFailed: 'Could not save the file. Free some space or choose another folder.',
+    shareFailed: 'Could not share the file. Free some space and try again.',
+    tooLarge: 'Could not back up. Your data is over the limit of {{limit}} MB.',
+    invalid: 'Could not back up. {{reason}}',
+  },
+  shareConfirmation: {
+    title: 'Did you save the backup?',
+    message:
+      'Foredue cannot see where a shared file goes. It counts as your last backup only if you saved or sent it.',
+    confirm: 'Yes, I saved it',
+    cancel: 'Not yet',
+  },
+  spreadsheet: {
+    title: 'Spreadsheets and other apps',
+    export: 'Export as CSV',
+    exportDescription: 'Opens in Excel, Numbers and Sheets',
+    exportMessage: 'A CSV file lists your subscriptions. To keep everything, make a backup.',
+    saved: 'CSV file saved',
+    import: 'Import a list',
+    importDescription: 'From a spreadsheet or another tracker',
+  },
+  restore: {
+    title: 'Restore',
+    open: 'Restore from a backup',
+    openDescription: 'Merge with your list, or replace it',
+    chooseTitle: 'Choose your backup',
+    chooseMessage:
+      'Its name starts with “foredue-backup”. You will see what it holds before anything changes.',
+    choose: 'Choose a file',
+    chooseAnother: 'Choose another file',
+    reading: 'Checking the backup',
+    writing: 'Restoring your data',
+    unchanged: 'Nothing on this phone was changed.',
+  },
+  errors: {
+    empty: {
+      title: 'This file is empty',
+      message: 'It may not have finished downloading. Download it again, or use another backup.',
+    },
+    truncated: {
+      title: 'This backup is incomplete',
+      message: 'The file is cut off or damaged. Copy it again, or use another backup.',
+    },
+    foreign: {
+      title: 'This is not a Foredue backup',
+      message:
+        'A backup’s name starts with “foredue-backup”. Spreadsheets and files from other apps go through Import.',
+    },
+    newerVersion: {
+      title: 'This backup needs a newer Foredue',
+      message: 'A later version of the app made it. Update Foredue, then restore it.',
+    },
+    tooLarge: {
+      title: 'This file is too large',
+      message: 'A backup is at most {{limit}} MB. Check that you chose the right file.',
+    },
+    notUtf8: {
+      title: 'This file is not a readable backup',
+      message: 'A backup is UTF-8 text. This is another kind of file, or it is damaged.',
+    },
+    unreadable: {
+      title: 'Could not open this file',
+      message: 'If it is in a cloud folder, download it to this phone and try again.',
+    },
+    invalid: {
+      title: 'This backup is damaged',
+      file: 'The field “{{field}}” is missing or not valid.',
+      subscription: 'Subscription {{position}} has a missing or invalid “{{field}}”.',
+      subscriptionWithName:
+        'Subscription {{position}} ({{name}}) has a missing or invalid “{{field}}”.',
+      category: 'Category {{position}} has a missing or invalid “{{field}}”.',
+      categoryWithName: 'Category {{position}} ({{name}}) has a missing or invalid “{{field}}”.',
+    },
+  },
+  preview: {
+    label: 'In this backup',
+    subscriptions_one: '{{count}} subscription',
+    subscriptions_other: '{{count}} subscriptions',
+    active: 'Active',
+    trials: 'Trials',
+    canceled: 'Canceled',
+    categories: 'Categories',
+    payments: 'Payments',
+    modeLabel: 'How to restore',
+    merge: 'Merge',
+    mergeDescription: 'Keeps your list and settings. The later edit of a subscription wins.',
+    replace: 'Replace',
+    replaceDescription: 'Deletes what is on this phone and uses the backup instead.',
+    effects: 'What changes',
+    added: 'Added',
+    updated: 'Updated',
+    skipped: 'Already up to date',
+    deleted: 'Removed from this phone',
+    restored: 'Restored from the backup',
+    emptyPhone: 'Your settings and reminders come back too.',
+    unreadablePhone: 'Restoring replaces the data on this phone that could not be read.',
+    mergeAction: 'Merge backup',
+    replaceAction: 'Replace my data',
+    restoreAction: 'Restore backup',
+  },
+  replaceConfirmation: {
+    title: 'Replace everything on this phone?',
+    message:
+      'Your subscriptions, categories and settings are deleted, and those in the backup take their place. This cannot be undone.',
+    confirm: 'Replace',
+  },
+  result: {
+    replacedTitle: 'Backup restored',
+    replaced_one: 'Your list now has {{count}} subscription.',
+    replaced_other: 'Your list now has {{count}} subscriptions.',
+    mergedTitle: 'Backup merged',
+    unchangedTitle: 'Already up to date',
+    unchanged: 'Every subscription in this backup is already on this phone.',
+    action: 'Go to Dashboard',
+  },
+  recovery: {
+    corrupt: {
+      title: 'Your data could not be read',
+      message: 'The file that holds your list is damaged. Foredue has not changed or deleted it.',
+    },
+    newerVersion: {
+      title: 'Update Foredue to open your data',
+      message: 'A newer version of the app saved your list. Install the update to get it back.',
+    },
+    full: {
+      title: 'This phone is out of space',
+      message: 'Foredue needs a little room to open your list. Free some space and try again.',
+    },
+    failed: {
+      title: 'Your data could not be opened',
+      message: 'Nothing was deleted. Try again, and restart the phone if that does not help.',
+    },
+    retry: 'Try again',
+    retryFailed: 'Your data still could not be opened',
+    startEmpty: 'Start with an empty list',
+    startEmptyTitle: 'Delete your data and start over?',
+    startEmptyMessage:
+      'The data that could not be opened is deleted from this phone. This cannot be undone.',
+    startEmptyConfirm: 'Delete data',
+  },
+};
