@@ -44,7 +44,7 @@ export const actions = {
   deletePrice: {
     label: 'Remove price {{price}} from {{date}}',
     title: 'Remove the current price?',
-    message: 'The price of {{name}} goes back to {{price}} ({{cycle}}).',
+    message: 'The price of {{name}} will then be {{price}} ({{cycle}}).',
     keep: 'Keep it',
     confirm: 'Remove price',
     done: 'Price removed',

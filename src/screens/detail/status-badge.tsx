@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { IsoDate } from '@/domain/iso-date';
+import { getCountdown, isOverdue } from '@/domain/key-date';
+import type { Subscription } from '@/domain/subscription';
+import { useLabels } from '@/shared/i18n/use-labels';
+import { Badge } from '@/shared/ui/badge';
+
+interface StatusBadgeProps {
+  subscription: Subscription;
+  today: IsoDate;
+}
+
+const STATUS_TONES = {
+  active: 'success',
+  trial: 'trial',
+  canceled: 'muted',
+  overdue: 'danger',
+  expired: 'danger',
+} as const;
+
+function getDisplayStatus(subscription: Subscription, today: IsoDate): keyof typeof STATUS_TONES {
+  if (subscription.status !== 'active' || !isOverdue(subscription, today)) {
+    return subscription.status;
+  }
+  return getCountdown(subscription, today).kind === 'expiry' ? 'expired' : 'overdue';
+}
+
+export function StatusBadge({ subscription, today }: StatusBadgeProps): ReactElement {
+  const { getStatusLabel } = useLabels();
+  const status = getDisplayStatus(subscription, today);
+  return <Badge label={getStatusLabel(status)} tone={STATUS_TONES[status]} />;
+}
