@@ -1,0 +1,39 @@
+import type { UserData } from '@/domain/user-data';
+import type { Repository } from '@/services/storage/repository';
+import { StorageError, type StorageErrorCode } from '@/services/storage/storage-error';
+
+export interface StorageFaults {
+  isDiskFull: boolean;
+  /** While set, loading fails with this code. Destroying the storage clears it. */
+  loadErrorCode: StorageErrorCode | null;
+  /** Loads the records with an unknown currency, which no screen can render. */
+  hasInvalidRecords: boolean;
+}
+
+function invalidateRecords(data: UserData): UserData {
+  const subscriptions = data.subscriptions.map((subscription) => ({
+    ...subscription,
+    priceHistory: subscription.priceHistory.map((entry) => ({ ...entry, currency: 'XXX' })),
+  }));
+  return { ...data, subscriptions };
+}
+
+/** Passes calls to `repository` unless `faults`, which the caller mutates, says otherwise. */
+export function createFaultyRepository(repository: Repository, faults: StorageFaults): Repository {
+  return {
+    ...repository,
+    load: async () => {
+      if (faults.loadErrorCode) throw new StorageError(faults.loadErrorCode, 'Simulated fault.');
+      const data = await repository.load();
+      return data && faults.hasInvalidRecords ? invalidateRecords(data) : data;
+    },
+    applyChanges: async (changes, onProgress) => {
+      if (faults.isDiskFull) throw new StorageError('full', 'Simulated full disk.');
+      return repository.applyChanges(changes, onProgress);
+    },
+    destroy: async () => {
+      await repository.destroy();
+      faults.loadErrorCode = null;
+    },
+  };
+}

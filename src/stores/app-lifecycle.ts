@@ -1,0 +1,42 @@
+import type { Services } from '@/services/services';
+import { getDeviceLocale } from '@/shared/i18n/device-locale';
+import { resolveLanguage } from '@/shared/i18n/language-resolution';
+import { createLocalization, type Localization } from '@/shared/i18n/localization';
+
+import type { AppContextValue } from './app-context';
+import { createDataStore } from './data.store';
+import { createReminderStore } from './reminder.store';
+
+export function createAppContext(services: Services): AppContextValue {
+  const { repository, scheduler, clock } = services;
+  const regionCurrency = getDeviceLocale().currencyCode;
+  const dataStore = createDataStore({ repository, clock, regionCurrency });
+
+  function getLocalization(): Localization {
+    const deviceLocale = getDeviceLocale();
+    const language = resolveLanguage(dataStore.getState().settings.language, deviceLocale);
+    return createLocalization(language, deviceLocale);
+  }
+
+  const reminderStore = createReminderStore({
+    dataStore,
+    scheduler,
+    repository,
+    clock,
+    getLocalization,
+  });
+  return { services, dataStore, reminderStore };
+}
+
+/** Loads the data and keeps the date and the reminders current. Returns the function that stops. */
+export function startApp({ services, dataStore, reminderStore }: AppContextValue): () => void {
+  const stopClock = services.clock.subscribe(dataStore.getState().refreshClock);
+  const stopReminders = reminderStore.getState().start();
+  void dataStore.getState().load();
+  // An export that cannot be deleted now is deleted at a later start.
+  services.files.clearCachedExports().catch(() => undefined);
+  return () => {
+    stopClock();
+    stopReminders();
+  };
+}
