@@ -25,10 +25,15 @@ export interface RecordLocation {
   name: string | null;
 }
 
+export interface InvalidValueError {
+  code: 'invalid';
+  record: RecordLocation | null;
+  /** Such as `priceHistory.0.currency`. Relative to `record`, or else to the file. */
+  fieldPath: string;
+}
+
 export type BackupError =
-  | { code: 'empty' | 'truncated' | 'foreign' | 'newerVersion' | 'tooLarge' }
-  /** `fieldPath`, such as `priceHistory.0.currency`, is relative to `record`, or else to the file. */
-  | { code: 'invalid'; record: RecordLocation | null; fieldPath: string };
+  { code: 'empty' | 'truncated' | 'foreign' | 'newerVersion' | 'tooLarge' } | InvalidValueError;
 
 export type BackupResult<Value> =
   { success: true; value: Value } | { success: false; error: BackupError };

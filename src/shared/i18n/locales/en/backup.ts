@@ -1,5 +1,6 @@
 export const backup = {
   title: 'Back up and restore',
+  dateTime: '{{date}} at {{time}}',
   lastBackup: {
     label: 'Last backup',
     never: 'Never',
@@ -7,7 +8,6 @@ export const backup = {
     yesterday: 'Yesterday',
     daysAgo_one: '{{count}} day ago',
     daysAgo_other: '{{count}} days ago',
-    dateTime: '{{date}} at {{time}}',
     missing: 'Your list exists only on this phone. A backup keeps it safe if the phone is lost.',
     nothingToSave: 'There is nothing to back up yet. Add a subscription, or restore a backup.',
   },
