@@ -23,8 +23,9 @@ export const dashboard = {
   },
   nothingDue: {
     title: 'Nothing due in the next 30 days',
-    nextRenewal: '{{name}} is next. It renews on {{date}}.',
-    nextExpiry: '{{name}} is next. It expires on {{date}}.',
+    titleBelowSections: 'Nothing else due in the next 30 days',
+    nextRenewal: 'After that, {{name}} renews on {{date}}.',
+    nextExpiry: 'After that, {{name}} expires on {{date}}.',
     allCanceled: 'All your subscriptions are canceled.',
   },
   reminderWarning: {

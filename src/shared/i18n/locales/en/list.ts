@@ -24,11 +24,12 @@ export const list = {
     monthlyCost: 'Highest first, in each currency',
   },
   row: {
-    cancelBy: 'Cancel by {{date}}',
+    caption: '{{cycle}} · {{date}}',
+    cancel: 'Cancel',
     canceledOn: 'Canceled {{date}}',
   },
   add: 'Add subscription',
-  showAll: 'Show all',
+  showAll: 'Show all subscriptions',
   empty: {
     all: {
       title: 'Your list is empty',
@@ -59,7 +60,7 @@ export const list = {
     title: 'No matches',
     message: 'No name or payment method contains “{{query}}”.',
     filteredMessage: 'No name or payment method under {{filter}} contains “{{query}}”.',
-    showAllSubscriptions: 'Show all subscriptions',
+    clear: 'Clear the search',
     searchAll: 'Search all subscriptions',
   },
 };
