@@ -6,7 +6,6 @@ export const form = {
   name: {
     label: 'Name',
     suggestions: 'Suggestions',
-    suggestion: '{{name}}, {{category}}',
     duplicate: 'You already track one with this name. You can still save it.',
   },
   price: {
@@ -37,8 +36,8 @@ export const form = {
     expiresOn: 'Expires on',
     trial: 'Free trial',
     trialEnd: 'Trial ends',
+    trialLength: 'Trial length',
     afterTrial: 'At trial end',
-    pastHint: 'This date has passed.',
     today: 'Today',
     tomorrow: 'Tomorrow',
     inDays_one: 'In {{count}} day',
@@ -91,7 +90,7 @@ export const form = {
     date: 'Cancel by',
     noticeCount: 'Notice before each renewal',
     noticeUnit: 'Notice unit',
-    hint: 'You get a reminder the day before.',
+    hint: 'You get a reminder the day before the deadline.',
   },
   priceErrors: {
     required: 'Enter a price.',
@@ -103,6 +102,7 @@ export const form = {
     tooLarge: 'The most you can enter is {{max}}.',
   },
   errors: {
+    invalid: 'Check this value.',
     nameRequired: 'Enter a name.',
     tooLong: 'This is too long. The limit is {{max}} characters.',
     outOfRange: 'Enter a whole number from 1 to {{max}}.',
