@@ -8,10 +8,11 @@ import {
   createSchedulerLabels,
   TEST_REMINDER_ID,
 } from '@/services/reminders/notification-content';
-import { createReconciler, MIN_LEAD_MILLISECONDS } from '@/services/reminders/reminder-reconciler';
-import type {
-  ReminderPermission,
-  ReminderScheduler,
+import { createReconciler } from '@/services/reminders/reminder-reconciler';
+import {
+  MIN_LEAD_MILLISECONDS,
+  type ReminderPermission,
+  type ReminderScheduler,
 } from '@/services/reminders/reminder-scheduler';
 import { createSerialQueue } from '@/services/serial-queue';
 import type { Repository } from '@/services/storage/repository';
@@ -53,7 +54,7 @@ interface ReminderStoreOptions {
 export function selectReminderWarning(state: ReminderState): ReminderWarning | null {
   if (!state.needsReminders) return null;
   if (state.permission === 'denied') return 'denied';
-  if (state.hasSchedulingFailed && state.permission === 'granted') return 'failed';
+  if (state.hasSchedulingFailed) return 'failed';
   return state.permission === 'undetermined' ? 'notAsked' : null;
 }
 
@@ -90,9 +91,10 @@ export function createReminderStore(options: ReminderStoreOptions): ReminderStor
     }
 
     async function runReconciliation(): Promise<void> {
+      const { loadStatus, subscriptions, settings } = dataStore.getState();
+      if (loadStatus === 'unreadable') hasAsked ??= false;
       // Data that is loading or unreadable looks empty, which would cancel every reminder.
-      if (dataStore.getState().loadStatus !== 'ready') return;
-      const { subscriptions, settings } = dataStore.getState();
+      if (loadStatus !== 'ready') return;
       const needsReminders = subscriptions.some(hasReminders);
       hasAsked ??= settings.permissionAsked;
       try {
@@ -103,7 +105,9 @@ export function createReminderStore(options: ReminderStoreOptions): ReminderStor
           localization: getLocalization(),
           hideDetails: settings.hideNotificationDetails,
         });
-        set({ needsReminders, upcomingReminders, hasSchedulingFailed: !isComplete });
+        // A refusal to schedule is expected without permission, and is then reported as that.
+        const hasSchedulingFailed = !isComplete && get().permission === 'granted';
+        set({ needsReminders, upcomingReminders, hasSchedulingFailed });
       } catch {
         set({ needsReminders, hasSchedulingFailed: true });
       }

@@ -25,17 +25,17 @@ export interface ReminderPlan {
 }
 
 const REFRESH_NOTICE_TIME = '09:00';
+/** Leaves time to open the app before the first omitted reminder, even after travel east. */
+const REFRESH_NOTICE_LEAD_DAYS = 3;
 
-/**
- * A day ahead of the first omitted reminder, which leaves the user time to open the app. It is never
- * ahead of the first planned one, since opening the app helps only once a slot is free.
- */
+/** Never before the first planned reminder, since opening the app helps only once a slot is free. */
 function getCapacityNoticeAt(nearest: readonly PlannedReminder[], capacity: number): Date | null {
   const firstPlanned = nearest[0];
   const firstOmitted = nearest[capacity];
   if (!firstPlanned || !firstOmitted) return null;
-  const dayBefore = new Date(firstOmitted.fireAt.getTime() - MILLISECONDS_PER_DAY);
-  return dayBefore > firstPlanned.fireAt ? dayBefore : firstPlanned.fireAt;
+  const lead = REFRESH_NOTICE_LEAD_DAYS * MILLISECONDS_PER_DAY;
+  const noticeAt = new Date(firstOmitted.fireAt.getTime() - lead);
+  return noticeAt > firstPlanned.fireAt ? noticeAt : firstPlanned.fireAt;
 }
 
 /** The first horizon that cuts off a record's later cycles. */
@@ -51,10 +51,6 @@ function findEarliestHorizon(
   return earliestDate;
 }
 
-function getEarlierInstant(left: Date | null, right: Date | null): Date | null {
-  return left && right && right < left ? right : (left ?? right);
-}
-
 /** The whole schedule. The same arguments always give the same plan, ids included. */
 export function planReminders(
   subscriptions: readonly Subscription[],
@@ -67,10 +63,10 @@ export function planReminders(
   const nearest = findNearestReminders(subscriptions, capacity + 1, now, timeZone);
   let refreshNoticeAt = getCapacityNoticeAt(nearest, capacity);
 
-  // No horizon is nearer than 365 days, so an earlier capacity notice makes this pass needless.
-  if (!refreshNoticeAt || refreshNoticeAt > getNoticeAt(addDays(today, 365))) {
-    const horizonDate = findEarliestHorizon(subscriptions, today);
-    if (horizonDate) refreshNoticeAt = getEarlierInstant(refreshNoticeAt, getNoticeAt(horizonDate));
+  const horizonDate = findEarliestHorizon(subscriptions, today);
+  if (horizonDate !== null) {
+    const horizonNoticeAt = getNoticeAt(addDays(horizonDate, -REFRESH_NOTICE_LEAD_DAYS));
+    if (!refreshNoticeAt || horizonNoticeAt < refreshNoticeAt) refreshNoticeAt = horizonNoticeAt;
   }
   if (inactivityDayCount !== null) {
     const inactivityNoticeAt = getNoticeAt(addDays(today, inactivityDayCount));

@@ -1,6 +1,29 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  dismissNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  getPresentedNotificationsAsync,
+  PermissionStatus,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationCategoriesAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationRequest,
+  type NotificationResponse,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import type { IsoInstant } from '@/domain/iso-date';
 import { REMINDER_LIMITS } from '@/domain/reminders/reminder-plan';
 
 import {
@@ -14,14 +37,20 @@ import {
 } from './reminder-scheduler';
 
 /** iOS turns a date trigger into an interval, so the instant is kept with the data. */
-type StoredData = Partial<NotificationData & { fireAt: number }>;
+type StoredData = Partial<NotificationData & { fireAt: IsoInstant }>;
 
 const CHANNEL_ID = 'reminders';
+
+/** Leaves out nulls, since iOS expects property-list values in a notification's data. */
+function toStoredData(data: NotificationData, fireAt: Date): StoredData {
+  const entries = Object.entries(data).filter(([, value]) => value !== null);
+  return { ...Object.fromEntries(entries), fireAt: fireAt.toISOString() };
+}
 
 function toReminderNotification({
   identifier,
   content,
-}: Notifications.NotificationRequest): ReminderNotification {
+}: NotificationRequest): ReminderNotification {
   const storedData: StoredData = content.data ?? {};
   const { fireAt = 0, subscriptionId = null, billingDate = null, category = null } = storedData;
   return {
@@ -33,7 +62,7 @@ function toReminderNotification({
   };
 }
 
-function toReminderResponse(response: Notifications.NotificationResponse): ReminderResponse {
+function toReminderResponse(response: NotificationResponse): ReminderResponse {
   const { subscriptionId, billingDate } = toReminderNotification(
     response.notification.request,
   ).data;
@@ -42,7 +71,7 @@ function toReminderResponse(response: Notifications.NotificationResponse): Remin
 }
 
 async function configure(labels: SchedulerLabels): Promise<void> {
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -51,12 +80,12 @@ async function configure(labels: SchedulerLabels): Promise<void> {
     }),
   });
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    await setNotificationChannelAsync(CHANNEL_ID, {
       name: labels.channelName,
-      importance: Notifications.AndroidImportance.HIGH,
+      importance: AndroidImportance.HIGH,
     });
   }
-  await Notifications.setNotificationCategoriesAsync(
+  await setNotificationCategoriesAsync(
     Object.entries(CATEGORY_ACTIONS).map(([identifier, actions]) => ({
       identifier,
       actions: actions.map((action) => ({
@@ -69,14 +98,14 @@ async function configure(labels: SchedulerLabels): Promise<void> {
 }
 
 async function readPermission(): Promise<ReminderPermission> {
-  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  const { status, canAskAgain } = await getPermissionsAsync();
   if (Platform.OS !== 'android') return status;
   // Android 13+ reports "denied" before the first prompt, and "granted" for a blocked channel.
-  if (status !== Notifications.PermissionStatus.GRANTED) {
+  if (status !== PermissionStatus.GRANTED) {
     return canAskAgain ? 'undetermined' : 'denied';
   }
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
+  const channel = await getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === AndroidImportance.NONE ? 'denied' : 'granted';
 }
 
 export function createExpoScheduler(): ReminderScheduler {
@@ -96,57 +125,57 @@ export function createExpoScheduler(): ReminderScheduler {
     configure,
 
     async schedule(id, fireAt, title, body, data) {
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: id,
         content: {
           title,
           body,
           sound: true,
-          data: { ...data, fireAt: fireAt.getTime() },
+          data: toStoredData(data, fireAt),
           ...(data.category && { categoryIdentifier: data.category }),
         },
         trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          type: SchedulableTriggerInputTypes.DATE,
           date: fireAt,
           channelId: CHANNEL_ID,
         },
       });
     },
-    cancel: Notifications.cancelScheduledNotificationAsync,
-    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    cancel: cancelScheduledNotificationAsync,
+    cancelAll: cancelAllScheduledNotificationsAsync,
     async listPending() {
-      return (await Notifications.getAllScheduledNotificationsAsync()).map(toReminderNotification);
+      return (await getAllScheduledNotificationsAsync()).map(toReminderNotification);
     },
 
     async listDelivered() {
-      const notifications = await Notifications.getPresentedNotificationsAsync();
+      const notifications = await getPresentedNotificationsAsync();
       return notifications.map(({ request }) => toReminderNotification(request));
     },
-    dismiss: Notifications.dismissNotificationAsync,
-    dismissAll: Notifications.dismissAllNotificationsAsync,
+    dismiss: dismissNotificationAsync,
+    dismissAll: dismissAllNotificationsAsync,
 
     getPermission,
     async requestPermission() {
-      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+      await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
       hasPrompted = true;
       return getPermission();
     },
 
     subscribeToResponses(listener) {
-      function handleResponse(response: Notifications.NotificationResponse): void {
-        Notifications.clearLastNotificationResponse();
+      function handleResponse(response: NotificationResponse): void {
+        clearLastNotificationResponse();
         // A cold start can report one tap both to the listener and as the last response.
         const { date, request } = response.notification;
         const responseKey = `${request.identifier} ${date} ${response.actionIdentifier}`;
         if (handledResponseKeys.has(responseKey)) return;
         handledResponseKeys.add(responseKey);
         // Android leaves the notification displayed after a button press.
-        Notifications.dismissNotificationAsync(request.identifier).catch(() => undefined);
+        dismissNotificationAsync(request.identifier).catch(() => undefined);
         listener(toReminderResponse(response));
       }
 
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-      const launchResponse = Notifications.getLastNotificationResponse();
+      const subscription = addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = getLastNotificationResponse();
       if (launchResponse) handleResponse(launchResponse);
       return () => subscription.remove();
     },

@@ -3,15 +3,19 @@ import type { Subscription } from '@/domain/subscription';
 
 import type { Clock } from '../clock/clock';
 import type { Repository } from '../storage/repository';
+import { createContentCache } from './content-cache';
 import {
   createNoticeContent,
-  createReminderContent,
   REFRESH_NOTICE_ID,
   TEST_REMINDER_ID,
   type TextOptions,
 } from './notification-content';
 import { createReminderHistory } from './reminder-history';
-import type { ReminderNotification, ReminderScheduler } from './reminder-scheduler';
+import {
+  MIN_LEAD_MILLISECONDS,
+  type ReminderNotification,
+  type ReminderScheduler,
+} from './reminder-scheduler';
 import { createTargetSchedule } from './target-schedule';
 
 interface ReconcilerOptions {
@@ -32,9 +36,6 @@ type Reconcile = (
   subscriptions: readonly Subscription[],
   textOptions: TextOptions,
 ) => Promise<ReconcileResult>;
-
-/** iOS rejects a date that has passed by the time it is scheduled, and Android drops it. */
-export const MIN_LEAD_MILLISECONDS = 5_000;
 
 function isSameNotification(left: ReminderNotification, right?: ReminderNotification): boolean {
   return (
@@ -71,6 +72,7 @@ function findObsoleteDeliveries(
 
 export function createReconciler({ scheduler, repository, clock }: ReconcilerOptions): Reconcile {
   const history = createReminderHistory(repository);
+  const createNotifications = createContentCache();
   let isPendingListTrusted = !scheduler.listsClearedAlarms;
 
   function schedule({ id, fireAt, title, body, data }: ReminderNotification): Promise<void> {
@@ -95,11 +97,7 @@ export function createReconciler({ scheduler, repository, clock }: ReconcilerOpt
     });
 
     const reminders = [...lateReminders, ...upcomingReminders];
-    const targets: ReminderNotification[] = reminders.map((reminder) => ({
-      id: reminder.id,
-      fireAt: reminder.fireAt,
-      ...createReminderContent(reminder, textOptions),
-    }));
+    const targets = createNotifications(reminders, textOptions);
     if (refreshNoticeAt) {
       const content = createNoticeContent('refreshNotice', textOptions.localization);
       // First, so that it is in place even if the app is suspended before the rest.

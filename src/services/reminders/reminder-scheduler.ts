@@ -4,6 +4,9 @@ import type { ReminderLimits } from '@/domain/reminders/reminder-plan';
 /** `undetermined` means that the system would show its prompt. */
 export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
 
+/** iOS rejects a date that has passed by the time it is scheduled, and Android drops it. */
+export const MIN_LEAD_MILLISECONDS = 5_000;
+
 /** The buttons of each notification category. */
 export const CATEGORY_ACTIONS = {
   renewal: ['markRenewed', 'howToCancel'],

@@ -4,7 +4,7 @@ import { planReminders, type ReminderLimits } from '@/domain/reminders/reminder-
 import { listElapsedReminders, type PlannedReminder } from '@/domain/reminders/upcoming-reminders';
 import type { Subscription } from '@/domain/subscription';
 
-import type { ReminderNotification } from './reminder-scheduler';
+import { MIN_LEAD_MILLISECONDS, type ReminderNotification } from './reminder-scheduler';
 
 interface TargetInput {
   subscriptions: readonly Subscription[];
@@ -28,7 +28,8 @@ export const MAX_ZONE_SHIFT_MILLISECONDS = 26 * 3_600_000;
 
 /**
  * The plan skips a time that has passed, but the system may still owe that reminder: Android
- * delivers late, and travel east moves the local time past an alarm that has yet to fire.
+ * delivers late, and travel east moves the local time past an alarm that has yet to fire, which
+ * is then brought forward.
  */
 function findLateReminders({
   subscriptions,
@@ -36,6 +37,7 @@ function findLateReminders({
   timeZone,
   pending,
 }: TargetInput): PlannedReminder[] {
+  const latestFireAt = new Date(now.getTime() + MIN_LEAD_MILLISECONDS);
   return pending.flatMap(({ id, fireAt, data }) => {
     const delay = now.getTime() - fireAt.getTime();
     if (delay > MILLISECONDS_PER_DAY || -delay > MAX_ZONE_SHIFT_MILLISECONDS) return [];
@@ -45,7 +47,11 @@ function findLateReminders({
     if (changedAt >= fireAt && changedAt <= now) return [];
     return listElapsedReminders(subscription, now, timeZone)
       .filter((reminder) => getReminderId(reminder) === id)
-      .map((reminder) => ({ ...reminder, id, fireAt }));
+      .map((reminder) => ({
+        ...reminder,
+        id,
+        fireAt: fireAt < latestFireAt ? fireAt : latestFireAt,
+      }));
   });
 }
 
