@@ -10,8 +10,10 @@ import {
   catchUpRenewals,
   convertTrial,
   getCatchUpDate,
+  getPrimaryAction,
   markRenewed,
   reactivateSubscription,
+  renewThrough,
 } from './status-transitions';
 
 const context = buildContext();
@@ -66,6 +68,40 @@ describe('markRenewed', () => {
     const subscription = buildSubscription(overrides);
 
     expect(markRenewed(subscription, context)).toBe(subscription);
+  });
+});
+
+describe('renewThrough', () => {
+  it('renews every billing up to and including the given one', () => {
+    const { payments } = renewThrough(buildSubscription(), '2027-03-16', context);
+
+    expect(payments.map(({ billingDate }) => billingDate)).toEqual([
+      '2027-01-16',
+      '2027-02-16',
+      '2027-03-16',
+    ]);
+  });
+
+  it('changes nothing when it is repeated', () => {
+    const renewed = renewThrough(buildSubscription(), '2027-01-16', context);
+
+    expect(renewThrough(renewed, '2027-01-16', context)).toBe(renewed);
+  });
+});
+
+describe('getPrimaryAction', () => {
+  it.each([
+    ['an active record', {}, 'renew'],
+    ['an overdue trial', { trialEnd: '2027-01-10' }, 'convert'],
+    ['a past one-time record', { cycle: { kind: 'oneTime' }, nextRenewal: '2027-01-10' }, 'end'],
+    [
+      'a one-time record that expires today',
+      { cycle: { kind: 'oneTime' }, nextRenewal: TODAY },
+      null,
+    ],
+    ['a canceled record', { status: 'canceled', nextRenewal: '2027-01-10' }, null],
+  ] as const)('picks the action for %s', (_, overrides, expected) => {
+    expect(getPrimaryAction(buildSubscription(overrides), TODAY)).toBe(expected);
   });
 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getNextReminder } from '@/domain/reminders/upcoming-reminders';
 import type { Subscription } from '@/domain/subscription';
+import { ReminderBanner } from '@/screens/dashboard/reminder-banner';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { useData } from '@/stores/app-context';
@@ -38,15 +39,18 @@ export function RemindersCard({ subscription }: RemindersCardProps): ReactElemen
   }
 
   return (
-    <NoticeCard
-      icon="notifications"
-      tone="accent"
-      // Without offsets, the only reminder is the one for a cancel deadline.
-      title={reminderOffsets.length === 0 ? t('reminders.deadlineOnly') : title}
-      message={t('reminders.next', {
-        date: formatWeekdayDate(reminder.date, today),
-        time: formatTime(reminder.time),
-      })}
-    />
+    <>
+      <NoticeCard
+        icon="notifications"
+        tone="accent"
+        // Without offsets, the only reminder is the one for a cancel deadline.
+        title={reminderOffsets.length === 0 ? t('reminders.deadlineOnly') : title}
+        message={t('reminders.next', {
+          date: formatWeekdayDate(reminder.date, today),
+          time: formatTime(reminder.time),
+        })}
+      />
+      <ReminderBanner />
+    </>
   );
 }

@@ -1,0 +1,117 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { FakeScheduler } from '@dev/stand-ins/fake-scheduler';
+import { createTestServices, flushAsyncWork, mountApp, renderApp } from '@test/app/render-app';
+import { pressEnabledButton } from '@test/app/render-detail';
+import { buildSubscription } from '@test/builders/subscription-builder';
+
+import type { ReminderResponse } from '@/services/reminders/reminder-scheduler';
+
+const subscription = buildSubscription();
+const subscriptions = [subscription];
+const OPEN: ReminderResponse = {
+  action: 'open',
+  subscriptionId: subscription.id,
+  billingDate: '2027-01-16',
+};
+const MARK_RENEWED: ReminderResponse = { ...OPEN, action: 'markRenewed' };
+const OPEN_DELETED: ReminderResponse = { ...OPEN, subscriptionId: 'deleted' };
+
+async function sendResponse(scheduler: FakeScheduler, response: ReminderResponse) {
+  await act(() => scheduler.simulateResponse(response));
+  await flushAsyncWork();
+}
+
+async function startNewRecord() {
+  await pressEnabledButton('Add subscription');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Unsaved');
+}
+
+describe('a tap', () => {
+  it('opens Detail from a cold start', async () => {
+    const services = createTestServices({ subscriptions });
+    services.scheduler.simulateResponse(OPEN);
+
+    await mountApp(services);
+
+    expect(await screen.findByRole('heading', { name: 'Streamly' })).toBeOnTheScreen();
+  });
+
+  it('opens the Dashboard with a notice for a deleted record', async () => {
+    const { scheduler } = await renderApp({ subscriptions });
+    await sendResponse(scheduler, OPEN);
+
+    await sendResponse(scheduler, OPEN_DELETED);
+
+    expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+    expect(screen.getByRole('alert')).toHaveTextContent('That subscription has been deleted.');
+  });
+
+  it('only opens the app for a notice without a record', async () => {
+    const { scheduler } = await renderApp({ subscriptions });
+
+    await sendResponse(scheduler, { ...OPEN, subscriptionId: null });
+
+    expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('keeps an unsaved form underneath Detail', async () => {
+    const { scheduler } = await renderApp({ subscriptions });
+    await startNewRecord();
+
+    await sendResponse(scheduler, OPEN);
+    await pressEnabledButton('Back');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Unsaved');
+  });
+
+  it('stays on an unsaved form when the record is deleted', async () => {
+    const { scheduler } = await renderApp({ subscriptions });
+    await startNewRecord();
+
+    await sendResponse(scheduler, OPEN_DELETED);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Unsaved');
+  });
+});
+
+describe('"How to cancel"', () => {
+  it('opens the cancel sheet', async () => {
+    const { scheduler } = await renderApp({ subscriptions });
+
+    await sendResponse(scheduler, { ...OPEN, action: 'howToCancel' });
+
+    expect(await screen.findByRole('button', { name: 'Mark canceled' })).toBeOnTheScreen();
+  });
+});
+
+describe('"Mark renewed"', () => {
+  it("renews through a later cycle's billing date", async () => {
+    const { scheduler, repository } = await renderApp({ subscriptions });
+
+    await sendResponse(scheduler, { ...MARK_RENEWED, billingDate: '2027-03-16' });
+
+    expect(repository.data?.subscriptions[0]?.nextRenewal).toBe('2027-04-16');
+  });
+
+  it('changes nothing when it is repeated, and says so', async () => {
+    const { scheduler, repository } = await renderApp({ subscriptions });
+    await sendResponse(scheduler, MARK_RENEWED);
+
+    await sendResponse(scheduler, MARK_RENEWED);
+
+    expect(repository.data?.subscriptions[0]?.nextRenewal).toBe('2027-02-16');
+    expect(screen.getByRole('alert')).toHaveTextContent(/already marked renewed for Jan 16, 2027/);
+  });
+
+  it('leaves a canceled record alone, and says so', async () => {
+    const { scheduler } = await renderApp({
+      subscriptions: [buildSubscription({ id: subscription.id, status: 'canceled' })],
+    });
+
+    await sendResponse(scheduler, MARK_RENEWED);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/was not marked renewed/);
+  });
+});

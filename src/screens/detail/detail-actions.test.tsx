@@ -1,0 +1,129 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { flushAsyncWork } from '@test/app/render-app';
+import { pressEnabledButton, renderDetail } from '@test/app/render-detail';
+import { buildSubscription } from '@test/builders/subscription-builder';
+
+describe('Mark renewed', () => {
+  it('writes once when the write finishes between the taps of a double tap', async () => {
+    const { getStored } = await renderDetail(buildSubscription());
+    const button = screen.getByRole('button', { name: 'Mark renewed' });
+    jest.useFakeTimers();
+
+    await fireEvent.press(button);
+    await act(() => jest.advanceTimersByTimeAsync(300));
+    await fireEvent.press(button);
+    await act(() => jest.advanceTimersByTimeAsync(300));
+    jest.useRealTimers();
+
+    expect(getStored()?.nextRenewal).toBe('2027-02-16');
+  });
+
+  it('renews again on a deliberate second press', async () => {
+    const { getStored } = await renderDetail(buildSubscription({ nextRenewal: '2027-01-31' }));
+
+    await pressEnabledButton('Mark renewed');
+    await pressEnabledButton('Mark renewed');
+
+    expect(getStored()?.nextRenewal).toBe('2027-03-31');
+  });
+
+  it('reports a full disk', async () => {
+    const { repository } = await renderDetail(buildSubscription());
+    repository.writeErrorCode = 'full';
+
+    await pressEnabledButton('Mark renewed');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Could not save, free some space');
+  });
+});
+
+describe('the other actions', () => {
+  it('catches up a record that is several cycles behind', async () => {
+    const { getStored } = await renderDetail(buildSubscription({ nextRenewal: '2026-10-20' }));
+
+    await pressEnabledButton('Catch up to Jan 20');
+
+    expect(getStored()?.nextRenewal).toBe('2027-01-20');
+  });
+
+  it('converts a trial', async () => {
+    const { getStored } = await renderDetail(buildSubscription({ trialEnd: '2027-01-13' }));
+
+    await pressEnabledButton('Trial converted');
+
+    expect(getStored()).toMatchObject({ status: 'active', nextRenewal: '2027-01-13' });
+  });
+
+  it('ends a past one-time record', async () => {
+    const { getStored } = await renderDetail(
+      buildSubscription({ cycle: { kind: 'oneTime' }, nextRenewal: '2027-01-08' }),
+    );
+
+    await pressEnabledButton('Mark as ended');
+
+    expect(getStored()?.status).toBe('canceled');
+  });
+
+  it('shows the saved cancellation details before canceling', async () => {
+    await renderDetail(buildSubscription({ cancelMethod: 'Website', cancelInfo: 'Account page' }));
+
+    await pressEnabledButton('Cancel');
+
+    expect(await screen.findByText('Website: Account page')).toBeOnTheScreen();
+  });
+
+  it('restores a canceled record with Undo', async () => {
+    const subscription = buildSubscription();
+    const { getStored } = await renderDetail(subscription);
+    await pressEnabledButton('Cancel');
+    await pressEnabledButton('Mark canceled');
+
+    await pressEnabledButton('Undo');
+
+    expect(getStored()).toEqual(subscription);
+  });
+
+  it('reactivates on the picked date', async () => {
+    const { getStored } = await renderDetail(buildSubscription({ status: 'canceled' }));
+
+    await pressEnabledButton('Reactivate');
+    await pressEnabledButton('One cycle from today');
+
+    expect(getStored()).toMatchObject({ status: 'active', nextRenewal: '2027-02-11' });
+  });
+});
+
+describe('Delete', () => {
+  async function confirmDelete() {
+    await pressEnabledButton('Delete');
+    const sheet = await screen.findByLabelText('Delete Streamly?');
+    await fireEvent.press(within(sheet).getByRole('button', { name: 'Delete' }));
+    await flushAsyncWork();
+  }
+
+  it('deletes the record after confirmation', async () => {
+    const { getStored } = await renderDetail(buildSubscription());
+
+    await confirmDelete();
+
+    expect(getStored()).toBeUndefined();
+  });
+
+  it('leaves the screen', async () => {
+    await renderDetail(buildSubscription());
+
+    await confirmDelete();
+
+    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  });
+
+  it('keeps the sheet open when the write fails', async () => {
+    const { repository } = await renderDetail(buildSubscription());
+    repository.writeErrorCode = 'failed';
+
+    await confirmDelete();
+
+    expect(screen.getByRole('heading', { name: 'Delete Streamly?' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressEnabledButton, renderDetail } from '@test/app/render-detail';
+import { buildPriceChange } from '@test/builders/price-change-builder';
+import { buildContext, buildSubscription } from '@test/builders/subscription-builder';
+
+import { catchUpRenewals } from '@/domain/status-transitions';
+
+const RISEN_PRICE = buildSubscription({
+  priceMinor: 1299,
+  priceHistory: [buildPriceChange(999, '2025-03-16'), buildPriceChange(1299, '2026-07-16')],
+});
+const PAID_FOR_FIVE_MONTHS = catchUpRenewals(
+  buildSubscription({ nextRenewal: '2026-08-16' }),
+  buildContext(),
+);
+
+describe('the figures', () => {
+  it("shows the user's share of a shared price", async () => {
+    await renderDetail(
+      buildSubscription({ priceMinor: 12000, cycle: { kind: 'yearly' }, shareCount: 6 }),
+    );
+
+    expect(screen.getByText('EUR 20.00')).toBeOnTheScreen();
+    expect(screen.getByText('Your share, split between 6 people')).toBeOnTheScreen();
+  });
+
+  it('shows the next reminder', async () => {
+    await renderDetail(buildSubscription());
+
+    expect(screen.getByText('Next: Wed, Jan 13, 09:00')).toBeOnTheScreen();
+  });
+
+  it('links to the system settings when notifications are off', async () => {
+    const { openSystemSettings } = await renderDetail(buildSubscription(), 'denied');
+
+    await pressEnabledButton('Open settings');
+
+    expect(openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the price history', () => {
+  it('describes the chart in words', async () => {
+    await renderDetail(RISEN_PRICE);
+
+    const name = 'Price history: EUR 9.99 from Mar 16, 2025; EUR 12.99 from Jul 16, 2026';
+    expect(screen.getByRole('img', { name })).toBeOnTheScreen();
+  });
+
+  it('cannot lose its last entry', async () => {
+    await renderDetail(buildSubscription());
+
+    expect(screen.queryByRole('button', { name: /^Remove price/ })).toBeNull();
+  });
+
+  it('removes a past entry at once', async () => {
+    const { getStored } = await renderDetail(RISEN_PRICE);
+
+    await pressEnabledButton('Remove price EUR 9.99 from Mar 16, 2025');
+
+    expect(getStored()?.priceHistory).toMatchObject([{ priceMinor: 1299 }]);
+  });
+
+  it('names the price that returns before removing the current one', async () => {
+    await renderDetail(RISEN_PRICE);
+
+    await pressEnabledButton('Remove price EUR 12.99 from Jul 16, 2026');
+
+    expect(await screen.findByText(/will then be EUR 9\.99/)).toBeOnTheScreen();
+  });
+
+  it('returns to the earlier price once that is confirmed', async () => {
+    const { getStored } = await renderDetail(RISEN_PRICE);
+
+    await pressEnabledButton('Remove price EUR 12.99 from Jul 16, 2026');
+    await pressEnabledButton('Remove price');
+
+    expect(getStored()?.priceMinor).toBe(999);
+  });
+
+  it('lists only the latest entries of a long history at first', async () => {
+    const priceHistory = Array.from({ length: 100 }, (_, index) =>
+      buildPriceChange(901 + index, '2026-01-01'),
+    );
+    await renderDetail(buildSubscription({ priceHistory }));
+
+    expect(screen.getAllByRole('button', { name: /^Remove price/ })).toHaveLength(5);
+  });
+});
+
+describe('the payments', () => {
+  it('lists all of them on their own screen', async () => {
+    await renderDetail(PAID_FOR_FIVE_MONTHS);
+
+    await pressEnabledButton('See all payments');
+
+    expect(screen.getAllByRole('button', { name: /^Remove payment/ })).toHaveLength(5);
+  });
+
+  it('takes a removed payment out of the total', async () => {
+    await renderDetail(PAID_FOR_FIVE_MONTHS);
+
+    await pressEnabledButton('Remove payment of EUR 10.00 on Dec 16, 2026');
+
+    expect(screen.getByText('EUR 40.00')).toBeOnTheScreen();
+  });
+});
