@@ -4,13 +4,24 @@ import { Platform } from 'react-native';
 import { createExpoScheduler } from './expo-scheduler';
 import type { NotificationData, ReminderScheduler } from './reminder-scheduler';
 
-jest.mock('expo-notifications', () => {
-  // The library warns at import that push tokens are unavailable without its native module.
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
-  const library = jest.createMockFromModule('expo-notifications');
-  warn.mockRestore();
-  return library;
-});
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, LOW: 4, HIGH: 6 },
+  DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
+  PermissionStatus: { GRANTED: 'granted' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoriesAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const library = jest.mocked(Notifications);
 const FIRE_AT = new Date('2027-01-13T08:00:00Z');
