@@ -1,0 +1,61 @@
+import * as z from 'zod/mini';
+
+import type { CurrencyCode } from '../currency';
+import { parsePrice, type PriceErrorCode } from '../price-parser';
+import type { Settings } from '../settings';
+
+export type BudgetErrorCode = Exclude<PriceErrorCode, 'negative'> | 'notPositive';
+
+export interface BudgetFormValues {
+  amountText: string;
+}
+
+export interface BudgetFormOutput {
+  budgetMinor: number;
+}
+
+interface BudgetProgress {
+  /** Above 1 when the budget is exceeded. */
+  usedRatio: number;
+  isExceeded: boolean;
+  /** What is left of the budget, or the amount by which it is exceeded. */
+  differenceMinor: number;
+}
+
+/** Raises one issue on `amountText`, whose `message` is a `BudgetErrorCode`. */
+export function createBudgetSchema(
+  currency: CurrencyCode,
+  groupingSeparator: string,
+): z.ZodMiniType<BudgetFormOutput, BudgetFormValues> {
+  return z.pipe(
+    z.object({ amountText: z.string() }),
+    z.transform(({ amountText }, payload) => {
+      const result = parsePrice(amountText, currency, groupingSeparator);
+      if (result.success && result.priceMinor > 0) return { budgetMinor: result.priceMinor };
+      const message: BudgetErrorCode =
+        result.success || result.errorCode === 'negative' ? 'notPositive' : result.errorCode;
+      payload.issues.push({ code: 'custom', message, input: amountText, path: ['amountText'] });
+      return z.NEVER;
+    }),
+  );
+}
+
+/** A null `budgetMinor` removes the budget of `currency`. */
+export function setMonthlyBudget(
+  settings: Settings,
+  currency: CurrencyCode,
+  budgetMinor: number | null,
+): Settings {
+  const monthlyBudgets = { ...settings.monthlyBudgets };
+  if (budgetMinor === null) delete monthlyBudgets[currency];
+  else monthlyBudgets[currency] = budgetMinor;
+  return { ...settings, monthlyBudgets };
+}
+
+export function calculateBudgetProgress(monthlyMinor: number, budgetMinor: number): BudgetProgress {
+  return {
+    usedRatio: monthlyMinor / budgetMinor,
+    isExceeded: monthlyMinor > budgetMinor,
+    differenceMinor: Math.abs(budgetMinor - monthlyMinor),
+  };
+}

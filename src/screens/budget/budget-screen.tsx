@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createBudgetSchema } from '@/domain/spending/budget';
+import { DiscardSheet } from '@/features/discard-guard/discard-sheet';
+import { useDiscardGuard } from '@/features/discard-guard/use-discard-guard';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { AppText } from '@/shared/ui/app-text';
+import { Button } from '@/shared/ui/button';
+import { Screen } from '@/shared/ui/screen';
+import { StackHeader } from '@/shared/ui/stack-header';
+import { useAppContext } from '@/stores/app-context';
+import { FormLayout } from '@/widgets/form-layout';
+
+import { BudgetAmountCard } from './budget-amount-card';
+import { useSaveBudget } from './use-save-budget';
+
+type BudgetScreenProps = StaticScreenProps<ReactNavigation.RootParamList['Budget']>;
+
+export function BudgetScreen({ route }: BudgetScreenProps): ReactElement {
+  const { currency } = route.params;
+  const { t } = useTranslation(['spending', 'common']);
+  const { formatPriceInput, groupingSeparator } = useFormatters();
+  const navigation = useNavigation();
+  const { dataStore } = useAppContext();
+  // Read once, so that the screen does not change while it closes after a write.
+  const [storedBudgetMinor] = useState(
+    () => dataStore.getState().settings.monthlyBudgets[currency],
+  );
+  const hasBudget = storedBudgetMinor !== undefined;
+
+  const { control, handleSubmit } = useForm({
+    defaultValues: { amountText: hasBudget ? formatPriceInput(storedBudgetMinor, currency) : '' },
+    resolver: zodResolver(createBudgetSchema(currency, groupingSeparator)),
+  });
+  const { isDirty } = useFormState({ control });
+  const { sheetProps, leaveScreen } = useDiscardGuard(isDirty);
+  const { saveBudget, isSaving } = useSaveBudget(currency);
+
+  async function saveAndLeave(budgetMinor: number | null): Promise<void> {
+    if (await saveBudget(budgetMinor)) leaveScreen();
+  }
+
+  const submitForm = handleSubmit(({ budgetMinor }) => saveAndLeave(budgetMinor));
+
+  return (
+    <Screen>
+      <StackHeader title={t('budget.title')} backKind="close" onBack={() => navigation.goBack()} />
+      <FormLayout
+        footer={
+          <Button
+            label={t('common:save')}
+            onPress={() => submitForm()}
+            isLoading={isSaving}
+            className="grow"
+          />
+        }
+      >
+        <BudgetAmountCard control={control} currency={currency} onSubmit={() => submitForm()} />
+        <AppText variant="caption" tone="muted" className="px-1">
+          {t('budget.explanation')}
+        </AppText>
+        {hasBudget && (
+          <Button
+            variant="dangerText"
+            label={t('budget.remove')}
+            onPress={() => saveAndLeave(null)}
+          />
+        )}
+      </FormLayout>
+      <DiscardSheet {...sheetProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { calculateInsight } from '@/domain/spending/insights';
+import { EmptyState } from '@/shared/ui/empty-state';
+import { Screen } from '@/shared/ui/screen';
+import { StackHeader } from '@/shared/ui/stack-header';
+import { useData } from '@/stores/app-context';
+import { InsightRow } from '@/widgets/insight/insight-row';
+import { INSIGHT_STYLES, InsightSummary } from '@/widgets/insight/insight-summary';
+import { RecordList } from '@/widgets/record-list/record-list';
+
+type InsightScreenProps = StaticScreenProps<ReactNavigation.RootParamList['Insight']>;
+
+export function InsightScreen({ route }: InsightScreenProps): ReactElement {
+  const { kind, currency } = route.params;
+  const { t } = useTranslation('spending');
+  const navigation = useNavigation();
+  const subscriptions = useData((state) => state.subscriptions);
+  const today = useData((state) => state.today);
+  const insight = calculateInsight(kind, subscriptions, currency, today);
+
+  return (
+    <Screen>
+      <StackHeader title={t(`insights.${kind}.title`)} onBack={() => navigation.goBack()} />
+      <RecordList
+        items={insight.items}
+        getKey={({ subscription }) => subscription.id}
+        renderRow={(item) => <InsightRow kind={kind} item={item} />}
+        header={
+          <View className="pb-3">
+            {insight.items.length > 0 && <InsightSummary insight={insight} />}
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            icon={INSIGHT_STYLES[kind].icon}
+            title={t(`insights.${kind}.emptyTitle`)}
+            message={t(`insights.${kind}.emptyMessage`)}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  getBillingEventId,
+  listBillingEvents,
+  sortBillingEvents,
+} from '@/domain/calendar/billing-events';
+import { filterCharges } from '@/domain/calendar/charge-totals';
+import { getMonthRange } from '@/domain/iso-date';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { EmptyState } from '@/shared/ui/empty-state';
+import { Screen } from '@/shared/ui/screen';
+import { StackHeader } from '@/shared/ui/stack-header';
+import { useData } from '@/stores/app-context';
+import { BillingEventRow } from '@/widgets/billing-event-row/billing-event-row';
+import { RecordList } from '@/widgets/record-list/record-list';
+
+import { MonthSummary } from './month-summary';
+
+type MonthChargesScreenProps = StaticScreenProps<ReactNavigation.RootParamList['MonthCharges']>;
+
+export function MonthChargesScreen({ route }: MonthChargesScreenProps): ReactElement {
+  const { currency } = route.params;
+  const { t } = useTranslation('spending');
+  const { compareNames } = useFormatters();
+  const navigation = useNavigation();
+  const subscriptions = useData((state) => state.subscriptions);
+  const today = useData((state) => state.today);
+  const [monthStart, setMonthStart] = useState(route.params.monthStart);
+  const events = listBillingEvents(subscriptions, getMonthRange(monthStart), today);
+  const charges = sortBillingEvents(filterCharges(events, currency), compareNames);
+
+  return (
+    <Screen>
+      <StackHeader
+        title={t('monthCharges.title', { currency })}
+        onBack={() => navigation.goBack()}
+      />
+      <RecordList
+        items={charges}
+        getKey={getBillingEventId}
+        renderRow={(event) => <BillingEventRow event={event} />}
+        header={
+          <MonthSummary
+            monthStart={monthStart}
+            onMonthChange={setMonthStart}
+            charges={charges}
+            currency={currency}
+            today={today}
+          />
+        }
+        emptyState={
+          <EmptyState
+            icon="calendar-clear"
+            title={t('monthCharges.emptyTitle')}
+            message={t('monthCharges.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

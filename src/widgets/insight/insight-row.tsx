@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isSameCycle } from '@/domain/billing-cycle';
+import type { InsightItem, InsightKind } from '@/domain/spending/insights';
+import type { PriceTerms } from '@/domain/subscription';
+import { useFormatters } from '@/shared/i18n/use-formatters';
+import { useLabels } from '@/shared/i18n/use-labels';
+import { RecordLinkRow } from '@/widgets/record-list/record-link-row';
+
+interface InsightRowProps {
+  kind: InsightKind;
+  item: InsightItem;
+}
+
+export function InsightRow({ kind, item }: InsightRowProps): ReactElement {
+  const { subscription, previousPrice, yearlyMinor } = item;
+  const { t } = useTranslation('spending');
+  const { formatAmount, formatMoney } = useFormatters();
+  const { getCycleLabel } = useLabels();
+
+  function describeRise(previous: PriceTerms): string {
+    const hasSameCycle = isSameCycle(previous.cycle, subscription.cycle);
+    const describePrice = ({ priceMinor, currency, cycle }: PriceTerms): string => {
+      const amount = formatAmount(priceMinor, currency);
+      return hasSameCycle
+        ? amount
+        : t('insights.priceWithCycle', { amount, cycle: getCycleLabel(cycle) });
+    };
+    return t('insights.priceChange', {
+      previousPrice: describePrice(previous),
+      price: describePrice(subscription),
+    });
+  }
+
+  const { priceMinor, currency, cycle, shareCount } = subscription;
+  const billedPrice = t('billedPrice', {
+    amount: formatMoney(priceMinor, currency),
+    cycle: getCycleLabel(cycle),
+  });
+
+  return (
+    <RecordLinkRow
+      subscription={subscription}
+      subtitle={previousPrice ? describeRise(previousPrice) : billedPrice}
+      price={{ priceMinor: yearlyMinor, currency }}
+      caption={t(`insights.${kind}.${shareCount > 1 ? 'sharePerYear' : 'perYear'}`)}
+    />
+  );
+}
