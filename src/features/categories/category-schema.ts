@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+import { findCategoryNameError, getCategoryNameKey } from '@/domain/category';
+
+export interface CategoryValues {
+  name: string;
+  color: string;
+}
+
+/**
+ * The message of a name issue is a `CategoryNameErrorCode`. `currentName` is always free, because a
+ * change of language can give a built-in category the name of one of the user's.
+ */
+export function createCategorySchema(
+  existingNames: readonly string[],
+  currentName: string,
+): z.ZodMiniType<CategoryValues, CategoryValues> {
+  const currentKey = getCategoryNameKey(currentName);
+  const otherNames = existingNames.filter((name) => getCategoryNameKey(name) !== currentKey);
+
+  return z.object({
+    name: z.string().check(
+      z.trim(),
+      z.superRefine((name: string, context) => {
+        const errorCode = findCategoryNameError(name, otherNames);
+        if (errorCode) context.addIssue({ code: 'custom', message: errorCode });
+      }),
+    ),
+    color: z.string(),
+  });
+}

@@ -1,0 +1,83 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLastBackupLabel } from '@/features/backup/use-last-backup-label';
+import { ERASE_CONFIRMATION_WORD, isEraseConfirmation } from '@/features/erase/erase-confirmation';
+import { useErase } from '@/features/erase/use-erase';
+import { AppText } from '@/shared/ui/app-text';
+import { Button } from '@/shared/ui/button';
+import { IconTile } from '@/shared/ui/icon-tile';
+import { ListGroup } from '@/shared/ui/list-group';
+import { ListRow } from '@/shared/ui/list-row';
+import { Screen } from '@/shared/ui/screen';
+import { StackHeader } from '@/shared/ui/stack-header';
+import { TextField } from '@/shared/ui/text-field';
+import { useData } from '@/stores/app-context';
+import { FormLayout } from '@/widgets/form-layout';
+
+export function EraseScreen(): ReactElement {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const lastBackupLabel = useLastBackupLabel();
+  const recordCount = useData((state) => state.subscriptions.length);
+  const [confirmationText, setConfirmationText] = useState('');
+  // A reset mounts the tabs afresh, which drops their search text and scroll positions.
+  const { eraseAllData, isErasing } = useErase(() =>
+    navigation.reset({ routes: [{ name: 'Tabs' }] }),
+  );
+
+  // Leaving midway would return to the old tabs, so only the reset may remove the screen.
+  usePreventRemove(isErasing, ({ data }) => {
+    if (data.action.type === 'RESET') navigation.dispatch(data.action);
+  });
+
+  return (
+    <Screen>
+      <StackHeader title={t('erase.title')} onBack={() => navigation.goBack()} />
+      <FormLayout
+        footer={
+          <Button
+            variant="danger"
+            label={t('erase.confirm')}
+            onPress={eraseAllData}
+            isDisabled={!isEraseConfirmation(confirmationText)}
+            isLoading={isErasing}
+            className="grow"
+          />
+        }
+      >
+        <View className="items-center gap-2 py-2">
+          <IconTile icon="trash" tone="danger" size={64} />
+          <AppText role="heading" variant="headline" className="pt-2 text-center">
+            {t('erase.headline')}
+          </AppText>
+          <AppText tone="muted" className="text-center">
+            {recordCount === 0
+              ? t('erase.messageWithoutRecords')
+              : t('erase.message', { count: recordCount })}
+          </AppText>
+        </View>
+        <ListGroup footer={t('erase.filesNote')}>
+          <ListRow
+            icon="archive"
+            label={t('erase.backUp')}
+            description={t('erase.lastBackup', { when: lastBackupLabel })}
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </ListGroup>
+        <TextField
+          label={t('erase.inputLabel', { word: ERASE_CONFIRMATION_WORD })}
+          value={confirmationText}
+          onChangeText={setConfirmationText}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          variant="section"
+          className="pt-2"
+        />
+      </FormLayout>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+
+import type { Page } from 'playwright-core';
+
+import { openTab, pressButton } from '../../scripts/page-actions';
+import { expectVisible, testPreview } from './preview-test';
+
+async function openCategories(page: Page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Categories,/);
+}
+
+async function eraseEverything(page: Page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Erase all data');
+  await page.getByRole('textbox', { name: 'Type ERASE to confirm' }).fill('erase');
+  await pressButton(page, 'Erase everything');
+}
+
+testPreview('keeps a new category and its color after a restart', {}, async (page) => {
+  await openCategories(page);
+  await pressButton(page, 'Add category');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Allotment');
+  await page.getByRole('radio', { name: 'Lime' }).click();
+  await pressButton(page, 'Save');
+  await expectVisible(page.getByRole('button', { name: 'Allotment, Not used' }));
+
+  await page.reload();
+  await openCategories(page);
+  await pressButton(page, /^Allotment,/);
+
+  await expectVisible(page.getByRole('radio', { name: 'Lime', checked: true }));
+});
+
+testPreview('keeps the records of a renamed category', { sample: 'dozen' }, async (page) => {
+  await openCategories(page);
+  await pressButton(page, /^Fitness,/);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Exercise');
+  await pressButton(page, 'Save');
+
+  await expectVisible(page.getByRole('button', { name: 'Exercise, 1 subscription' }));
+});
+
+testPreview(
+  'uncategorizes the records of a deleted category',
+  { sample: 'dozen' },
+  async (page) => {
+    await openCategories(page);
+    await pressButton(page, /^Fitness,/);
+    await pressButton(page, 'Delete category');
+    await pressButton(page, 'Delete');
+    await expectVisible(page.getByText('Fitness deleted'));
+
+    await page.reload();
+    await pressButton(page, /^City Gym,/);
+
+    await expectVisible(page.getByText(/Uncategorized/));
+  },
+);
+
+testPreview('starts empty after an erase and a restart', { sample: 'dozen' }, async (page) => {
+  await eraseEverything(page);
+  await expectVisible(page.getByRole('heading', { name: 'No subscriptions yet' }));
+
+  await page.reload();
+
+  await expectVisible(page.getByRole('heading', { name: 'No subscriptions yet' }));
+});
+
+testPreview('drops the search text on erase', { sample: 'dozen' }, async (page) => {
+  await openTab(page, 'Subscriptions');
+  await page.getByRole('searchbox').fill('netflix');
+  await eraseEverything(page);
+  await expectVisible(page.getByRole('heading', { name: 'No subscriptions yet' }));
+
+  await openTab(page, 'Subscriptions');
+
+  assert.equal(await page.locator('input[value="netflix"]').count(), 0);
+});
+
+testPreview(
+  'keeps the records when the erase fails',
+  { sample: 'dozen', disk: 'full' },
+  async (page) => {
+    await eraseEverything(page);
+    await expectVisible(page.getByText('Nothing was erased. Free some space and try again.'));
+
+    await pressButton(page, 'Back');
+    await openTab(page, 'Dashboard');
+
+    await expectVisible(page.getByRole('button', { name: /^City Gym,/ }));
+  },
+);
