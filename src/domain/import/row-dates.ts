@@ -1,0 +1,92 @@
+import { addBillingCycle, isRecurringCycle, type BillingCycle } from '@/domain/billing-cycle';
+import { addDays, addMonths, getDayOfMonth, type IsoDate } from '@/domain/iso-date';
+
+import type { ImportField } from './column-roles';
+import { isCycleInRange } from './cycle-parser';
+import { parseDateCell } from './date-parser';
+import type { DateOrder } from './import-types';
+import type { RowContext } from './row-context';
+import { getCellText, RowError, type SourceRow } from './source';
+import { isPlaceholder } from './vocabulary';
+
+/** An unreadable date rejects the row only where a reminder depends on it. */
+const REQUIRED_DATE_FIELDS: readonly ImportField[] = ['nextRenewal', 'trialEnd', 'cancelDeadline'];
+
+/** The first billing on or after `minDate` of a plan that also bills on `knownDate`. */
+export function findBillingDate(
+  knownDate: IsoDate,
+  cycle: BillingCycle,
+  minDate: IsoDate,
+): IsoDate {
+  if (!isRecurringCycle(cycle) || !isCycleInRange(cycle)) return knownDate;
+  const anchorDay = getDayOfMonth(knownDate);
+  let date = knownDate;
+  while (date < minDate) date = addBillingCycle(date, cycle, anchorDay);
+  return date;
+}
+
+function resolveOrder(
+  datesByOrder: Partial<Record<DateOrder, IsoDate>>,
+  example: string,
+  context: RowContext,
+): IsoDate | null {
+  const readings = context.dateOrders.flatMap((order) => {
+    const date = datesByOrder[order];
+    return date ? [{ order, date }] : [];
+  });
+  const [first] = readings;
+  if (readings.every(({ date }) => date === first?.date)) return first?.date ?? null;
+  context.questions.push({ kind: 'dateOrder', readings, example });
+  const answer = context.answers?.dateOrder;
+  return (answer && datesByOrder[answer]) ?? null;
+}
+
+/** Null for an empty cell, for text that names no day, and while the date order is unanswered. */
+export function readDate(row: SourceRow, field: ImportField, context: RowContext): IsoDate | null {
+  const cell = row.cells[field];
+  if (!cell || isPlaceholder(cell.text)) return null;
+  const dateCell = parseDateCell(cell.text, context.today);
+  if (dateCell.kind === 'date') return dateCell.date;
+  if (dateCell.kind === 'numeric') return resolveOrder(dateCell.datesByOrder, cell.text, context);
+  if (dateCell.kind === 'invalid' && REQUIRED_DATE_FIELDS.includes(field)) {
+    throw new RowError('dateInvalid', cell.text);
+  }
+  context.unusedCells.push(cell);
+  return null;
+}
+
+interface Renewal {
+  nextRenewal: IsoDate | null;
+  /** The day of the month that the file's other dates suggest. */
+  anchorDay: number | null;
+  startDate: IsoDate | null;
+}
+
+/** A file without a renewal column gets the date from its last or first payment. */
+export function readRenewal(row: SourceRow, cycle: BillingCycle, context: RowContext): Renewal {
+  const { today } = context;
+  const startDate = readDate(row, 'startDate', context);
+  const lastPayment = readDate(row, 'lastPayment', context);
+  if (lastPayment && row.cells.lastPayment) context.unusedCells.push(row.cells.lastPayment);
+  const knownDate = lastPayment ?? startDate;
+  const anchorDay = knownDate === null ? null : getDayOfMonth(knownDate);
+
+  if (!row.cells.nextRenewal) {
+    const minDate = lastPayment === today ? addDays(today, 1) : today;
+    return {
+      nextRenewal: knownDate && findBillingDate(knownDate, cycle, minDate),
+      anchorDay,
+      startDate,
+    };
+  }
+  const dateCell = parseDateCell(getCellText(row, 'nextRenewal'), today);
+  if (dateCell.kind === 'dayOfMonth' && cycle.kind === 'monthly') {
+    const monthOffset = addMonths(today, 0, dateCell.day) < today ? 1 : 0;
+    return {
+      nextRenewal: addMonths(today, monthOffset, dateCell.day),
+      anchorDay: dateCell.day,
+      startDate,
+    };
+  }
+  return { nextRenewal: readDate(row, 'nextRenewal', context), anchorDay, startDate };
+}

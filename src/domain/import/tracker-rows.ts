@@ -1,0 +1,51 @@
+import * as z from 'zod/mini';
+
+import type { ImportField } from './column-roles';
+import { MAX_IMPORT_RECORD_COUNT } from './import-types';
+import { ImportFileError, type LabeledCell, type SourceRow } from './source';
+
+/** One record of a tracker's JSON export, in the words that a spreadsheet would use. */
+export interface TrackerRecord {
+  fields: Partial<Record<ImportField, string | null>>;
+  /** By label. */
+  extraNotes?: Record<string, string | null | undefined>;
+  extraCancelInfo?: Record<string, string | null | undefined>;
+}
+
+const namedRecordSchema = z.object({ name: z.string() });
+
+/** Drops the noise of a binary fraction. Never three decimals, which could be digit grouping. */
+export function formatTrackerAmount(amount: number): string {
+  return amount.toFixed(4).replace(/00$/, '');
+}
+
+function listCells(textsByLabel: TrackerRecord['extraNotes'] = {}): LabeledCell[] {
+  return Object.entries(textsByLabel).map(([header, text]) => ({
+    header,
+    text: text?.trim() ?? '',
+  }));
+}
+
+/** A record that fails `schema` is rejected on its own. */
+export function readTrackerRows<Item>(
+  items: readonly unknown[],
+  schema: z.ZodMiniType<Item>,
+  toTrackerRecord: (item: Item) => TrackerRecord,
+): SourceRow[] {
+  if (items.length > MAX_IMPORT_RECORD_COUNT) throw new ImportFileError({ code: 'tooManyRecords' });
+  return items.map((item, index) => {
+    const { data, error } = schema.safeParse(item);
+    const { fields, extraNotes, extraCancelInfo }: TrackerRecord = data
+      ? toTrackerRecord(data)
+      : { fields: { name: namedRecordSchema.safeParse(item).data?.name } };
+    const cells = listCells(fields);
+    return {
+      rowNumber: index + 1,
+      cells: Object.fromEntries(cells.map((cell) => [cell.header, cell])),
+      priceCells: cells.filter(({ header }) => header === 'price'),
+      extraNotes: listCells(extraNotes),
+      extraCancelInfo: listCells(extraCancelInfo),
+      rejection: error && { cause: 'recordInvalid', value: error.issues[0]?.path.join('.') ?? '' },
+    };
+  });
+}
