@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { joinClassNames } from '@/shared/ui/class-names';
 import { IconTile } from '@/shared/ui/icon-tile';
@@ -10,11 +10,16 @@ const SKETCHED_ROWS = [
   { icon: 'shield-checkmark', tone: 'success', className: 'w-4/5 opacity-40' },
 ] as const;
 
-/** Three sketched rows that recede. */
+/** A shorter screen shows one row fewer, which leaves room for the buttons below. */
+const MIN_HEIGHT_FOR_ALL_ROWS = 640;
+
 export function EmptyIllustration(): ReactElement {
+  const { height } = useWindowDimensions();
+  const rows = height < MIN_HEIGHT_FOR_ALL_ROWS ? SKETCHED_ROWS.slice(0, -1) : SKETCHED_ROWS;
+
   return (
     <View className="w-full max-w-[290px] items-center gap-2">
-      {SKETCHED_ROWS.map(({ icon, tone, className }) => (
+      {rows.map(({ icon, tone, className }) => (
         <View
           key={icon}
           className={joinClassNames(

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { LIST_SORTS, type ListSort } from '@/domain/list/list-sort';
 import { Button } from '@/shared/ui/button';
+import { IconButton } from '@/shared/ui/icon-button';
 import { OptionSheet } from '@/shared/ui/option-sheet';
 
 interface SortButtonProps {
@@ -11,22 +13,31 @@ interface SortButtonProps {
 }
 
 const SORT_ICONS = { nextDate: 'calendar', name: 'text', monthlyCost: 'wallet' } as const;
+/** At the default text size. With less room the label would wrap below the title. */
+const MIN_WIDTH_FOR_LABEL = 375;
 
 export function SortButton({ sort, onChange }: SortButtonProps): ReactElement {
   const { t } = useTranslation('list');
   const [isOpen, setIsOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
   const label = t(`sorts.${sort}`);
+  const accessibleLabel = t('sortButton', { sort: label });
+  const openSheet = (): void => setIsOpen(true);
 
   return (
     <>
-      <Button
-        variant="secondary"
-        size="compact"
-        icon="swap-vertical"
-        label={label}
-        aria-label={t('sortButton', { sort: label })}
-        onPress={() => setIsOpen(true)}
-      />
+      {width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+        <IconButton icon="swap-vertical" label={accessibleLabel} onPress={openSheet} />
+      ) : (
+        <Button
+          variant="secondary"
+          size="compact"
+          icon="swap-vertical"
+          label={label}
+          aria-label={accessibleLabel}
+          onPress={openSheet}
+        />
+      )}
       <OptionSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

@@ -1,12 +1,15 @@
 import { createContext, use, type ComponentProps, type ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import { SPRING_CONFIG } from '@/shared/theme/motion';
 
-type AnimatedCellProps = Pick<
+interface AnimatedCellProps extends Pick<
   ComponentProps<typeof Animated.View>,
-  'ref' | 'style' | 'onLayout' | 'children'
->;
+  'ref' | 'onLayout' | 'children'
+> {
+  style: ViewStyle;
+}
 
 const FADE_IN = FadeIn.duration(250);
 const FADE_OUT = FadeOut.duration(120);
@@ -21,11 +24,13 @@ export const CellAnimationContext = createContext(false);
 /** Scrolling also mounts and moves cells, but never unmounts one, so only `exiting` is always on. */
 export function AnimatedCell({ ref, style, onLayout, children }: AnimatedCellProps): ReactElement {
   const isAnimated = use(CellAnimationContext);
+  // FlashList sets `opacity` only for sticky headers, and it would conflict with the fades.
+  const { opacity, ...frameStyle } = style;
 
   return (
     <Animated.View
       ref={ref}
-      style={style}
+      style={frameStyle}
       onLayout={onLayout}
       entering={isAnimated ? FADE_IN : undefined}
       layout={isAnimated ? MOVE : undefined}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { IsoDate } from '@/domain/iso-date';
 import { getCountdown, getKeyDate } from '@/domain/key-date';
@@ -19,10 +20,14 @@ interface RowText {
   label: string;
 }
 
+/** On a narrower screen the date would push every row's caption onto a third line. */
+const MIN_WIDTH_FOR_DATE = 360;
+
 export function useRowText(subscription: Subscription, deadline: IsoDate | null): RowText {
   const { t } = useTranslation(['list', 'actions']);
   const { formatMoney, formatShortDate } = useFormatters();
   const { getCountdownText, getCycleLabel } = useLabels();
+  const { width } = useWindowDimensions();
   const today = useData((state) => state.today);
   const timeZone = useData((state) => state.timeZone);
   const { name, priceMinor, currency, canceledAt } = subscription;
@@ -46,7 +51,7 @@ export function useRowText(subscription: Subscription, deadline: IsoDate | null)
   return {
     subtitle,
     subtitleTone: getCountdownTone(countdown),
-    caption: t('row.caption', { cycle, date }),
+    caption: width < MIN_WIDTH_FOR_DATE ? cycle : t('row.caption', { cycle, date }),
     notice,
     label: [name, subtitle, price, cycle, date, notice].filter(Boolean).join(', '),
   };
