@@ -1,7 +1,6 @@
 import type { Services } from '@/services/services';
 import { getDeviceLocale } from '@/shared/i18n/device-locale';
-import { resolveLanguage } from '@/shared/i18n/language-resolution';
-import { createLocalization, type Localization } from '@/shared/i18n/localization';
+import { getLocalization } from '@/shared/i18n/localization';
 
 import type { AppContextValue } from './app-context';
 import { createDataStore } from './data.store';
@@ -11,19 +10,13 @@ export function createAppContext(services: Services): AppContextValue {
   const { repository, scheduler, clock } = services;
   const regionCurrency = getDeviceLocale().currencyCode;
   const dataStore = createDataStore({ repository, clock, regionCurrency });
-
-  function getLocalization(): Localization {
-    const deviceLocale = getDeviceLocale();
-    const language = resolveLanguage(dataStore.getState().settings.language, deviceLocale);
-    return createLocalization(language, deviceLocale);
-  }
-
   const reminderStore = createReminderStore({
     dataStore,
     scheduler,
     repository,
     clock,
-    getLocalization,
+    getLocalization: () =>
+      getLocalization(dataStore.getState().settings.language, getDeviceLocale()),
   });
   return { services, dataStore, reminderStore };
 }

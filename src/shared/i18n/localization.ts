@@ -5,6 +5,7 @@ import type { Language } from '@/domain/language';
 import type { DeviceLocale } from './device-locale';
 import { createFormatters, type Formatters } from './formatters';
 import { getI18nInstance } from './i18n';
+import { resolveLanguage } from './language-resolution';
 
 type AllNamespaces = ['common', ...FlatNamespace[]];
 
@@ -21,4 +22,18 @@ export function createLocalization(language: Language, deviceLocale: DeviceLocal
     t: getI18nInstance(language).getFixedT<AllNamespaces>(language),
     formatters: createFormatters(language, deviceLocale),
   };
+}
+
+const localizationsByKey = new Map<string, Localization>();
+
+/** Equal arguments return the same object, so its Intl formatters are created once. */
+export function getLocalization(
+  languagePreference: Language | 'system',
+  deviceLocale: DeviceLocale,
+): Localization {
+  const language = resolveLanguage(languagePreference, deviceLocale);
+  const key = JSON.stringify([language, deviceLocale]);
+  const localization = localizationsByKey.get(key) ?? createLocalization(language, deviceLocale);
+  localizationsByKey.set(key, localization);
+  return localization;
 }
