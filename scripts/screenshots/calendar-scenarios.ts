@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { pressButton, scrollDown } from '../page-actions';
 import type { Scenario } from './scenario';
+import { addCanceledRecord } from './spending-scenarios';
 
 async function openCalendar(page: Page): Promise<void> {
   await pressButton(page, 'Calendar');
@@ -18,7 +19,14 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'calendar-empty-day', options: { sample: 'dozen' }, prepare: openCalendar },
-  { name: 'calendar-empty', options: {}, prepare: openCalendar },
+  {
+    name: 'calendar-empty',
+    options: {},
+    prepare: async (page) => {
+      await addCanceledRecord(page);
+      await openCalendar(page);
+    },
+  },
   { name: 'calendar-500', options: { sample: '500' }, prepare: openCalendar },
   {
     name: 'calendar-extremes',

@@ -24,6 +24,21 @@ function createScenario(
   };
 }
 
+/** Starts on the empty Dashboard and returns to it. */
+export async function addCanceledRecord(page: Page): Promise<void> {
+  await pressButton(page, 'Add subscription');
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Book club');
+  await page.getByRole('textbox', { name: 'Price', exact: true }).fill('14.50');
+  await pressButton(page, 'Save');
+  await openTab(page, 'Subscriptions');
+  await pressButton(page, /^Book club,/);
+  await pressButton(page, /^Cancel( subscription)?$/);
+  await pressButton(page, 'Mark canceled');
+  await page.getByRole('button', { name: 'Reactivate' }).waitFor();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Dashboard');
+}
+
 async function saveBudget(page: Page, amountText: string): Promise<void> {
   await pressButton(page, 'Set a monthly budget');
   await page.getByRole('textbox', { name: 'Budget in EUR' }).fill(amountText);
@@ -64,6 +79,14 @@ export const scenarios: Scenario[] = [
     true,
   ),
   createScenario('spending-empty', {}, undefined, true),
+  {
+    name: 'spending-only-savings',
+    options: {},
+    prepare: async (page) => {
+      await addCanceledRecord(page);
+      await openTab(page, 'Spending');
+    },
+  },
   createScenario('spending-extremes', { sample: 'extremes' }, undefined, true),
   createScenario(
     'spending-extremes-end',

@@ -5,7 +5,7 @@ export const spending = {
   notice: 'These figures come only from the data you entered. Currencies are never converted.',
   empty: {
     title: 'No spending to show',
-    message: 'Add a paid subscription to see what it costs each month and over the year ahead.',
+    message: 'Add a paid subscription to see its monthly cost and the year ahead.',
     action: 'Add subscription',
   },
   forecast: {
