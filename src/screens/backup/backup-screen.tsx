@@ -38,7 +38,7 @@ export function BackupScreen(): ReactElement {
         <ListGroup title={t('spreadsheet.title')}>
           {hasSubscriptions && <CsvExportRow />}
           <ListRow
-            icon="download"
+            icon="document-text"
             label={t('spreadsheet.import')}
             description={t('spreadsheet.importDescription')}
             onPress={() => navigation.navigate('Import')}

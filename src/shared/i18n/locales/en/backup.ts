@@ -73,8 +73,8 @@ export const backup = {
         'A backup’s name starts with “foredue-backup”. Spreadsheets and files from other apps go through Import.',
     },
     newerVersion: {
-      title: 'This backup needs a newer Foredue',
-      message: 'A later version of the app made it. Update Foredue, then restore it.',
+      title: 'Update Foredue first',
+      message: 'A newer version of the app made this backup. Install the update, then restore it.',
     },
     tooLarge: {
       title: 'This file is too large',
@@ -111,12 +111,12 @@ export const backup = {
     merge: 'Merge',
     mergeDescription: 'Keeps your list and settings. The later edit of a subscription wins.',
     replace: 'Replace',
-    replaceDescription: 'Deletes what is on this phone and uses the backup instead.',
+    replaceDescription: 'Deletes your current list and settings, and uses the backup instead.',
     effects: 'What changes',
     added: 'Added',
     updated: 'Updated',
     skipped: 'Already up to date',
-    deleted: 'Removed from this phone',
+    deleted: 'Removed from your list',
     restored: 'Restored from the backup',
     emptyPhone: 'Your settings and reminders come back too.',
     unreadablePhone: 'Restoring replaces the data on this phone that could not be read.',
@@ -125,7 +125,7 @@ export const backup = {
     restoreAction: 'Restore backup',
   },
   replaceConfirmation: {
-    title: 'Replace everything on this phone?',
+    title: 'Replace your data?',
     message:
       'Your subscriptions, categories and settings are deleted, and those in the backup take their place. This cannot be undone.',
     confirm: 'Replace',
@@ -145,7 +145,7 @@ export const backup = {
       message: 'The file that holds your list is damaged. Foredue has not changed or deleted it.',
     },
     newerVersion: {
-      title: 'Update Foredue to open your data',
+      title: 'Foredue needs an update',
       message: 'A newer version of the app saved your list. Install the update to get it back.',
     },
     full: {

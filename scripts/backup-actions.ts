@@ -1,0 +1,24 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from 'playwright-core';
+
+import { openTab, pressButton } from './page-actions';
+
+export async function openBackupScreen(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Back up and restore/);
+}
+
+/** Presses a button that the preview answers with a download, and returns the file's text. */
+export async function downloadText(page: Page, buttonName: string): Promise<string> {
+  const download = page.waitForEvent('download');
+  await pressButton(page, buttonName);
+  return readFile(await (await download).path(), 'utf8');
+}
+
+export async function pickBackupFile(page: Page, text: string): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Choose (a|another) file$/);
+  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+  await (await fileChooser).setFiles(file);
+}
