@@ -6,7 +6,8 @@ import type { SubscriptionInput } from '@/domain/subscription-schema';
 
 import type { ColumnRole, ImportField } from './column-roles';
 
-export const MAX_IMPORT_BYTE_COUNT = 20 * 1024 * 1024;
+export const MAX_IMPORT_MEGABYTE_COUNT = 20;
+export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_MEGABYTE_COUNT * 1024 * 1024;
 export const MAX_IMPORT_RECORD_COUNT = 10_000;
 
 export type ImportFormat =

@@ -1,0 +1,122 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { flushAsyncWork, renderApp } from '@test/app/render-app';
+import { LIST_HEADER } from '@test/builders/import-builder';
+import { buildSubscription } from '@test/builders/subscription-builder';
+
+const GYM_ROW = 'Gym,€10,monthly,2027-02-01';
+const UNDATED_ROW = 'Mail,€2,yearly,';
+
+async function press(role: 'button' | 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+  await flushAsyncWork();
+}
+
+async function pickLines(lines: string[], options?: Parameters<typeof renderApp>[0]) {
+  const { files, repository } = await renderApp({ subscriptions: options?.subscriptions });
+  files.pickedContent = lines.join('\n');
+  await press('tab', 'Settings');
+  await press('button', /^Import a list/);
+  await press('button', 'Choose a file');
+  await screen.findByRole('button', { name: 'Choose another file' });
+  return { repository, loadRecords: async () => (await repository.load())?.subscriptions };
+}
+
+it('says how to fix a file that it cannot read', async () => {
+  await pickLines([LIST_HEADER, '"Gym,1', UNDATED_ROW]);
+
+  expect(screen.getByText(/stray quotation mark in row 2/)).toBeOnTheScreen();
+});
+
+it('leads from a Foredue backup to Restore', async () => {
+  await pickLines(['{"format": "foredue-backup"}']);
+  await press('button', 'Go to Restore');
+
+  expect(await screen.findByRole('heading', { name: 'Choose your backup' })).toBeOnTheScreen();
+});
+
+it('names a rejected row and its cause', async () => {
+  await pickLines([LIST_HEADER, GYM_ROW, 'Mail,cheap,yearly,']);
+
+  expect(screen.getByText('Row 3: Mail')).toBeOnTheScreen();
+  expect(screen.getByText('“cheap” is not a price.')).toBeOnTheScreen();
+});
+
+it('imports only after its question is answered', async () => {
+  const { loadRecords } = await pickLines([LIST_HEADER, 'Gym,€10,monthly,03/04/2027']);
+  expect(screen.getByRole('button', { name: '1 question to answer' })).toBeDisabled();
+
+  await press('radio', 'Apr 3, 2027');
+  await press('button', 'Import 1 subscription');
+
+  expect(await loadRecords()).toMatchObject([{ name: 'Gym', nextRenewal: '2027-04-03' }]);
+});
+
+it('asks for the date of one row', async () => {
+  await pickLines([LIST_HEADER, UNDATED_ROW]);
+  await press('button', 'Mail, EUR 2.00, Yearly, Pick a date');
+  await press('button', /January 20/);
+
+  expect(await screen.findByRole('button', { name: /Renews Jan 20, 2027$/ })).toBeOnTheScreen();
+});
+
+it('sets one date for every row that has none', async () => {
+  const { loadRecords } = await pickLines([LIST_HEADER, UNDATED_ROW, 'VPN,€3,monthly,']);
+  await press('button', 'Set all');
+  await press('button', /^Pick one date/);
+  await press('button', /January 20/);
+  await press('button', 'Import 2 subscriptions');
+
+  const expectedRecord = { nextRenewal: '2027-01-20' };
+  expect(await loadRecords()).toMatchObject([expectedRecord, expectedRecord]);
+});
+
+it('skips a likely duplicate until it is selected', async () => {
+  await pickLines([LIST_HEADER, GYM_ROW], { subscriptions: [buildSubscription({ name: 'gym' })] });
+  expect(screen.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
+
+  await press('checkbox', /Already in your list$/);
+
+  expect(screen.getByRole('button', { name: 'Import 1 subscription' })).toBeEnabled();
+});
+
+it('reads a column that the user assigns', async () => {
+  await pickLines(['Name,Damage,Cycle,Due', GYM_ROW]);
+  await press('button', /^Damage/);
+  await press('radio', 'Price');
+
+  expect(await screen.findByRole('button', { name: 'Import 1 subscription' })).toBeEnabled();
+});
+
+it('writes once on a double tap', async () => {
+  const { loadRecords } = await pickLines([LIST_HEADER, GYM_ROW]);
+  const button = screen.getByRole('button', { name: 'Import 1 subscription' });
+  await act(async () => {
+    button.props.onClick({});
+    button.props.onClick({});
+  });
+  await screen.findByRole('heading', { name: '1 subscription added' });
+
+  expect(await loadRecords()).toHaveLength(1);
+});
+
+it('keeps the answers after a failed write', async () => {
+  const { repository, loadRecords } = await pickLines([LIST_HEADER, 'Gym,$10,monthly,2027-02-01']);
+  await press('radio', 'CAD');
+  repository.writeErrorCode = 'full';
+  await press('button', 'Import 1 subscription');
+  expect(await screen.findByText('Could not save, free some space')).toBeOnTheScreen();
+
+  repository.writeErrorCode = null;
+  await press('button', 'Import 1 subscription');
+
+  expect(await loadRecords()).toMatchObject([{ currency: 'CAD' }]);
+});
+
+it('asks before leaving with answers given', async () => {
+  await pickLines([LIST_HEADER, 'Gym,$10,monthly,2027-02-01']);
+  await press('radio', 'CAD');
+  await press('button', 'Back');
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
