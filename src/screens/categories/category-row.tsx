@@ -24,7 +24,7 @@ export function CategoryRow({ category, recordCount }: CategoryRowProps): ReactE
         icon={getCategoryIconName(category)}
         iconColor={category.color}
         label={getCategoryName(category)}
-        value={
+        description={
           recordCount === 0
             ? t('categories.unused')
             : t('categories.recordCount', { count: recordCount })

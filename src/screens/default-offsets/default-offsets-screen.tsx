@@ -6,9 +6,7 @@ import { DiscardSheet } from '@/features/discard-guard/discard-sheet';
 import { useDiscardGuard } from '@/features/discard-guard/use-discard-guard';
 import { useWrite } from '@/features/use-write';
 import { playHaptic } from '@/shared/theme/haptics';
-import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
-import { Card } from '@/shared/ui/card';
 import { Field } from '@/shared/ui/field';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
@@ -48,14 +46,9 @@ export function DefaultOffsetsScreen(): ReactElement {
           />
         }
       >
-        <Card>
-          <Field label={t('defaultOffsets.label')}>
-            <OffsetPicker offsets={offsets} onChange={setOffsets} />
-          </Field>
-        </Card>
-        <AppText variant="caption" tone="muted" className="-mt-2 px-1 pb-2">
-          {t('defaultOffsets.note')}
-        </AppText>
+        <Field label={t('defaultOffsets.label')} hint={t('defaultOffsets.note')} className="py-2">
+          <OffsetPicker offsets={offsets} onChange={setOffsets} />
+        </Field>
         <ExampleSchedule offsets={offsets} />
       </FormLayout>
       <DiscardSheet {...sheetProps} />

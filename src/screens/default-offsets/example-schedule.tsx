@@ -30,7 +30,7 @@ export function ExampleSchedule({ offsets }: ExampleScheduleProps): ReactElement
           key={offset}
           icon="notifications"
           label={getOffsetsLabel([offset])}
-          value={t('defaultOffsets.exampleTime', {
+          description={t('defaultOffsets.exampleTime', {
             date: formatWeekdayDate(addDays(renewalDate, -offset), today),
             time: formatTime(defaultTime),
           })}

@@ -23,6 +23,7 @@ export function EraseScreen(): ReactElement {
   const lastBackupLabel = useLastBackupLabel();
   const recordCount = useData((state) => state.subscriptions.length);
   const [confirmationText, setConfirmationText] = useState('');
+  const isConfirmed = isEraseConfirmation(confirmationText);
   // A reset mounts the tabs afresh, which drops their search text and scroll positions.
   const { eraseAllData, isErasing } = useErase(() =>
     navigation.reset({ routes: [{ name: 'Tabs' }] }),
@@ -39,18 +40,18 @@ export function EraseScreen(): ReactElement {
       <FormLayout
         footer={
           <Button
-            variant="danger"
+            variant={isConfirmed ? 'danger' : 'secondary'}
             label={t('erase.confirm')}
             onPress={eraseAllData}
-            isDisabled={!isEraseConfirmation(confirmationText)}
+            isDisabled={!isConfirmed}
             isLoading={isErasing}
             className="grow"
           />
         }
       >
-        <View className="items-center gap-2 py-2">
-          <IconTile icon="trash" tone="danger" size={64} />
-          <AppText role="heading" variant="headline" className="pt-2 text-center">
+        <View className="items-center gap-1.5">
+          <IconTile icon="trash" tone="danger" size={56} />
+          <AppText role="heading" variant="headline" className="pt-1 text-center">
             {t('erase.headline')}
           </AppText>
           <AppText tone="muted" className="text-center">
@@ -75,7 +76,6 @@ export function EraseScreen(): ReactElement {
           autoComplete="off"
           autoCorrect={false}
           variant="section"
-          className="pt-2"
         />
       </FormLayout>
     </Screen>

@@ -37,7 +37,9 @@ describe('NotificationsScreen', () => {
 
     await pressByRole('button', 'Retry');
 
-    expect(screen.getByRole('button', { name: 'Upcoming reminders, 2' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Upcoming reminders, 2 scheduled' }),
+    ).toBeOnTheScreen();
   });
 
   it('schedules a test reminder', async () => {

@@ -5,7 +5,6 @@ import { Platform, ScrollView, View } from 'react-native';
 
 import { useWrite } from '@/features/use-write';
 import { ReminderBanner } from '@/screens/dashboard/reminder-banner';
-import { useFormatters } from '@/shared/i18n/use-formatters';
 import { AppText } from '@/shared/ui/app-text';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow, ListSwitchRow } from '@/shared/ui/list-row';
@@ -22,7 +21,6 @@ export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
   const paddingBottom = useBottomPadding();
-  const { formatInteger } = useFormatters();
   const { runWrite } = useWrite();
   const hidesDetails = useData((state) => state.settings.hideNotificationDetails);
   const updateSettings = useData((state) => state.updateSettings);
@@ -46,7 +44,7 @@ export function NotificationsScreen(): ReactElement {
             <ListRow
               icon="calendar"
               label={t('upcoming.title')}
-              value={formatInteger(reminderCount)}
+              description={t('upcoming.count', { count: reminderCount })}
               onPress={() => navigation.navigate('UpcomingReminders')}
             />
             <ListSwitchRow

@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <TabHeader title={t('title')} />
       <ScrollView
-        // The currency list's touches pass through this view, which would spend the first on the keyboard.
+        // The currency list is a descendant, and its first tap would only close the keyboard.
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: TAB_CONTENT_BOTTOM_PADDING }}
       >

@@ -40,6 +40,8 @@ export const reminders = {
   },
   upcoming: {
     title: 'Upcoming reminders',
+    count_one: '{{count}} scheduled',
+    count_other: '{{count}} scheduled',
     today: 'Today',
     tomorrow: 'Tomorrow',
     event: {

@@ -77,7 +77,7 @@ export const settings = {
     headline: 'Your list stays on this phone',
     introduction:
       'Foredue has no account and never goes online. Your data leaves the app only when you save or share a backup or an export.',
-    promisesTitle: 'What Foredue never does',
+    promisesTitle: 'What you can count on',
     tracking: {
       title: 'No ads or tracking',
       text: 'There are no analytics, and nothing about you is collected.',
