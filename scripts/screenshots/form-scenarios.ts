@@ -94,6 +94,7 @@ export const scenarios: Scenario[] = [
     'missed-reminder',
     async (page) => {
       await pressButton(page, /^Next renewal/);
+      await pressButton(page, 'Previous month');
       await pressButton(page, /11 January/);
       await page.getByRole('dialog').waitFor({ state: 'detached' });
       await scrollDown(page, 1000);
@@ -117,6 +118,6 @@ export const scenarios: Scenario[] = [
   }),
   createFilledScenario('discard', (page) => pressButton(page, 'Close')),
   createFilledScenario('storage-full', (page) => pressButton(page, 'Save'), {
-    options: { ...EMPTY, disk: 'full' },
+    options: { ...DOZEN, disk: 'full' },
   }),
 ];

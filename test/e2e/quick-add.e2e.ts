@@ -68,3 +68,16 @@ testPreview('scrolls back to the first error', {}, async (page) => {
   );
   await expectVisible(page.getByText('Enter a name.'));
 });
+
+testPreview('writes once when Save is tapped twice', {}, async (page) => {
+  await enterSpotify(page);
+
+  // Both clicks land before React can disable the button.
+  await page.getByRole('button', { name: 'Save' }).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+
+  await expectVisible(page.getByText('Spotify added'));
+  await expectVisible(page.getByText('143.88'));
+});

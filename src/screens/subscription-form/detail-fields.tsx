@@ -27,6 +27,7 @@ export function DetailFields(): ReactElement {
       <FormTextField
         name="notes"
         label={t('details.notes')}
+        placeholder={t('details.notesPlaceholder')}
         limit={LIMITS.longTextLength}
         multiline
       />

@@ -17,17 +17,13 @@ interface FormDateFieldProps extends Omit<
   onChange?: (date: IsoDate) => void;
 }
 
-export function FormDateField({
-  name,
-  className,
-  ...fieldProps
-}: FormDateFieldProps): ReactElement {
+export function FormDateField({ name, ...fieldProps }: FormDateFieldProps): ReactElement {
   const today = useData((state) => state.today);
   const { value, errorCode, onChange } = useFormField(name);
   const errorText = useErrorText(errorCode);
 
   return (
-    <ScrollAnchor fieldName={name} className={className}>
+    <ScrollAnchor fieldName={name}>
       <DateField
         value={value}
         today={today}

@@ -71,7 +71,7 @@ export function NameField({ original }: NameFieldProps): ReactElement {
         autoComplete="off"
         autoCorrect={false}
         left={
-          <View className="-ml-1.5 py-2">
+          <View className="-ml-2 py-1.5">
             <ServiceIcon name={name} serviceId={serviceId} category={category} />
           </View>
         }

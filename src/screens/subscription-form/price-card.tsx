@@ -35,7 +35,7 @@ export function PriceCard(): ReactElement {
 
   return (
     <ScrollAnchor fieldName="priceText">
-      <GradientCard hasError={errorText !== undefined}>
+      <GradientCard hasError={errorText !== undefined} className="py-4">
         <AppText variant="label">{t('price.label')}</AppText>
         <View className="flex-row items-center gap-2">
           <AppTextInput
@@ -49,7 +49,7 @@ export function PriceCard(): ReactElement {
             inputMode="decimal"
             returnKeyType="done"
             autoComplete="off"
-            className="min-h-field flex-1 py-0"
+            className="min-h-[50px] flex-1 py-0"
             style={{ fontSize: getPriceFontSize(priceText) }}
           />
           <CurrencySelect variant="pill" value={currency} onChange={changeCurrency} />

@@ -42,7 +42,6 @@ export function RenewalField(): ReactElement {
       quickChoices={isOneTime ? expiryChoices : renewalChoices}
       onChange={pickDate}
       onClear={isTrial ? () => changeValues({ isRenewalPicked: false }) : undefined}
-      className="min-w-[47%] max-w-full grow"
     />
   );
 }

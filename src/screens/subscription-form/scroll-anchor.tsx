@@ -10,14 +10,13 @@ interface ScrollRequest {
 
 interface ScrollAnchorProps {
   fieldName: FormFieldName;
-  className?: string;
   children: ReactNode;
 }
 
 export const ScrollRequestContext = createContext<ScrollRequest | null>(null);
 
 /** Answers a request for its field, also when it mounts after the request, in the disclosure. */
-export function ScrollAnchor({ fieldName, className, children }: ScrollAnchorProps): ReactElement {
+export function ScrollAnchor({ fieldName, children }: ScrollAnchorProps): ReactElement {
   const request = use(ScrollRequestContext);
   const viewRef = useRef<ViewInstance>(null);
 
@@ -26,7 +25,7 @@ export function ScrollAnchor({ fieldName, className, children }: ScrollAnchorPro
   }, [request, fieldName]);
 
   return (
-    <View ref={viewRef} collapsable={false} className={className}>
+    <View ref={viewRef} collapsable={false}>
       {children}
     </View>
   );

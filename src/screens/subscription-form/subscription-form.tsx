@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { FormFieldName } from '@/domain/form/form-schema';
 import { hasOptionalDetails } from '@/domain/form/form-values';
@@ -12,6 +12,7 @@ import { CategoryField } from './category-field';
 import { CycleFields } from './cycle-fields';
 import { DetailFields } from './detail-fields';
 import { findFirstErrorField, isDetailField } from './field-order';
+import { FieldPair } from './field-pair';
 import { FormLayout } from './form-layout';
 import { NameField } from './name-field';
 import { PriceCard } from './price-card';
@@ -53,10 +54,7 @@ export function SubscriptionForm({ subscription }: SubscriptionFormProps): React
         <PriceCard />
         {original && <PriceDateField original={original} />}
         <CycleFields />
-        <View className="flex-row flex-wrap gap-3">
-          <RenewalField />
-          <CategoryField />
-        </View>
+        <FieldPair left={<RenewalField />} right={<CategoryField />} />
         <TrialFields />
         <ReminderFields isCanceled={original?.status === 'canceled'} />
         <FieldButton

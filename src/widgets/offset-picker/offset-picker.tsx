@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,15 @@ interface OffsetPickerProps {
 }
 
 const PRESET_OFFSETS = [0, 1, 3, 7, 14, 30];
+
+/** Seven fill a row. The gap is padding, so that it counts toward each touch target. */
+function GridChip(chipProps: ComponentProps<typeof Chip>): ReactElement {
+  return (
+    <View className="min-w-[14.2%]">
+      <Chip {...chipProps} variant="tinted" isDense className="px-[3px]" />
+    </View>
+  );
+}
 
 export function OffsetPicker({ offsets, onChange }: OffsetPickerProps): ReactElement {
   const { t } = useTranslation('form');
@@ -42,22 +51,18 @@ export function OffsetPicker({ offsets, onChange }: OffsetPickerProps): ReactEle
 
   return (
     <View className="gap-1">
-      <View role="group" aria-label={t('offsets.label')} className="flex-row flex-wrap gap-x-1.5">
+      <View role="group" aria-label={t('offsets.label')} className="-mx-[3px] flex-row flex-wrap">
         {chipOffsets.map((offset) => (
-          <Chip
+          <GridChip
             key={offset}
             role="checkbox"
-            variant="tinted"
-            isDense
             label={String(offset)}
             aria-label={getOffsetsLabel([offset])}
             isSelected={offsets.includes(offset)}
             onPress={() => toggleOffset(offset)}
           />
         ))}
-        <Chip
-          variant="tinted"
-          isDense
+        <GridChip
           icon="add"
           aria-label={t('offsets.addCustom')}
           isSelected={isCustomOpen}

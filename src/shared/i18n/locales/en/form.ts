@@ -6,7 +6,7 @@ export const form = {
   name: {
     label: 'Name',
     suggestions: 'Suggestions',
-    duplicate: 'You already track one with this name. You can still save it.',
+    duplicate: 'You already track one with this name.',
   },
   price: {
     label: 'Price',
@@ -69,6 +69,7 @@ export const form = {
   details: {
     title: 'Notes and how to cancel',
     notes: 'Notes',
+    notesPlaceholder: 'Plan, account or anything to remember',
     cancelMethod: 'How to cancel',
     cancelMethodPlaceholder: 'Website, app store, phone or letter',
     cancelInfo: 'Cancellation details',

@@ -1,0 +1,68 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushAsyncWork, renderApp } from '@test/app/render-app';
+
+import { AppText } from '@/shared/ui/app-text';
+
+// Every field renders its label through `AppText`, so the calls show which fields rendered. Jest
+// runs without React Compiler, so no memoization hides a render.
+jest.mock('@/shared/ui/app-text', () => ({
+  AppText: jest.fn(jest.requireActual('@/shared/ui/app-text').AppText),
+}));
+
+async function openForm() {
+  await renderApp();
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Add subscription' })[0]!);
+  await fireEvent.press(screen.getByRole('button', { name: 'Notes and how to cancel' }));
+  await flushAsyncWork();
+}
+
+async function openChangedForm() {
+  await openForm();
+  await fireEvent.changeText(screen.getByLabelText('Payment method'), 'Visa');
+}
+
+async function listTextsRenderedByKeystroke(label: string, text: string) {
+  jest.mocked(AppText).mockClear();
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushAsyncWork();
+  return jest.mocked(AppText).mock.calls.map(([{ children }]) => children);
+}
+
+describe('a keystroke', () => {
+  it('that first changes the form renders its field and the discard guard', async () => {
+    await openForm();
+
+    expect(await listTextsRenderedByKeystroke('Notes', 'a')).toEqual(['Notes', 'Save']);
+  });
+
+  it('in Notes renders that field alone, once', async () => {
+    await openChangedForm();
+
+    expect(await listTextsRenderedByKeystroke('Notes', 'a')).toEqual(['Notes']);
+  });
+
+  it('in Name renders only the monogram beside it', async () => {
+    await openChangedForm();
+
+    expect(await listTextsRenderedByKeystroke('Name', '7')).toEqual(['7']);
+  });
+
+  it('in Price renders only the price card', async () => {
+    await openChangedForm();
+
+    expect(await listTextsRenderedByKeystroke('Price', '1')).toEqual([
+      'Price',
+      'EUR',
+      'EUR 1.00 a month · EUR 12.00 a year',
+    ]);
+  });
+
+  it('renders no field without an error after a refused save', async () => {
+    await openChangedForm();
+    await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await flushAsyncWork();
+
+    expect(await listTextsRenderedByKeystroke('Name', '7')).not.toContain('Billing cycle');
+  });
+});
