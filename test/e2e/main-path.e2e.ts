@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+
+import type { Page } from 'playwright-core';
+
+import { pressButton } from '../../scripts/page-actions';
+import { expectVisible, testPreview } from './preview-test';
+
+/** 10.00 EUR monthly, renewing in 5 days. */
+async function addMonthlyRecord(page: Page) {
+  await pressButton(page, 'Add subscription');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Streamly');
+  await page.getByRole('textbox', { name: 'Price' }).fill('10.00');
+  await pressButton(page, /^Currency/);
+  await page.getByRole('searchbox').fill('EUR');
+  await page.getByRole('radio', { name: /^EUR,/ }).click();
+  await pressButton(page, /^Next renewal/);
+  await pressButton(page, 'Previous month');
+  await pressButton(page, /^Saturday,? 16 January/);
+  await pressButton(page, 'Save');
+}
+
+async function expectRecordOnDashboard(page: Page) {
+  for (const text of ['Renews in 5 days', 'EUR 10.00', 'EUR 120.00']) {
+    await expectVisible(page.getByText(text, { exact: true }));
+  }
+}
+
+async function openPendingReminders(page: Page) {
+  await pressButton(page, 'Open developer panel');
+  const reminders = page.getByRole('list', { name: 'Pending' }).getByRole('listitem');
+  await expectVisible(reminders.nth(1));
+  return reminders;
+}
+
+testPreview(
+  'a new record reaches the Dashboard, survives a reload and reminds',
+  {},
+  async (page) => {
+    await addMonthlyRecord(page);
+    await expectRecordOnDashboard(page);
+
+    const reminderTexts = await (await openPendingReminders(page)).allInnerTexts();
+    assert.match(reminderTexts[0], /^Streamly renews in 3 days — 10\.00 EUR/);
+    assert.match(reminderTexts[1], /^Streamly renews tomorrow — 10\.00 EUR/);
+
+    await page.reload();
+    await expectRecordOnDashboard(page);
+
+    const reminders = await openPendingReminders(page);
+    await reminders.first().getByRole('button', { name: 'Tap' }).click();
+    await expectVisible(page.getByRole('heading', { name: 'Streamly' }));
+    await expectVisible(page.getByRole('button', { name: 'Mark renewed' }));
+  },
+);
