@@ -1,18 +1,25 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, View, type ScrollViewInstance } from 'react-native';
 
 interface ChipRowProps {
   /** Names the group for screen readers. */
   label: string;
   role?: 'tablist' | 'radiogroup' | 'group';
+  scrollRef?: Ref<ScrollViewInstance>;
   children: ReactNode;
 }
 
 /** Scrolls from edge to edge of the screen. Its parent must have the side gutter. */
-export function ChipRow({ label, role = 'tablist', children }: ChipRowProps): ReactElement {
+export function ChipRow({
+  label,
+  role = 'tablist',
+  scrollRef,
+  children,
+}: ChipRowProps): ReactElement {
   return (
     <View className="-mx-gutter">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
