@@ -1,17 +1,17 @@
 import type { Page } from 'playwright-core';
 
+import type { PreviewOptions } from '@dev/preview-options';
+
 import { pressButton, scrollDown } from '../page-actions';
 import { loadPreview } from '../preview-page';
 import { swipeRow } from '../row-actions';
 import type { Scenario } from './scenario';
 
-/** Starts the app again on the stored records, with the clock at `now`. */
-async function restartAt(page: Page, now: string): Promise<void> {
-  await loadPreview(page, new URL(page.url()).origin, {
-    now,
-    permission: 'granted',
-    panel: 'hidden',
-  });
+const PROMPT_SETTLE_MS = 1000;
+
+/** Starts the app again on the stored records. */
+async function restartApp(page: Page, options: PreviewOptions): Promise<void> {
+  await loadPreview(page, new URL(page.url()).origin, { panel: 'hidden', ...options });
 }
 
 export const scenarios: Scenario[] = [
@@ -36,12 +36,13 @@ export const scenarios: Scenario[] = [
   {
     name: 'dashboard-nothing-due',
     options: { sample: 'extremes' },
-    prepare: (page) => restartAt(page, '2026-10-01T07:00:00Z').then(() => scrollDown(page, 2000)),
+    prepare: (page) =>
+      restartApp(page, { now: '2026-10-01T07:00:00Z' }).then(() => scrollDown(page, 2000)),
   },
   {
     name: 'dashboard-nothing-else-due',
     options: { sample: 'dozen' },
-    prepare: (page) => restartAt(page, '2026-11-01T07:00:00Z'),
+    prepare: (page) => restartApp(page, { now: '2026-11-01T07:00:00Z' }),
   },
   {
     name: 'dashboard-permission-denied',
@@ -51,6 +52,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'dashboard-permission-not-asked',
     options: { sample: 'dozen', permission: 'undetermined' },
+    // The first start asks by itself; the banner is for a permission that was reset after that.
+    prepare: async (page) => {
+      await page.waitForTimeout(PROMPT_SETTLE_MS);
+      await restartApp(page, { permission: 'undetermined' });
+    },
   },
   { name: 'dashboard-scheduling-failed', options: { sample: 'dozen', scheduling: 'failing' } },
   { name: 'dashboard-extremes', options: { sample: 'extremes' }, isMain: true },

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { TAB_CONTENT_BOTTOM_PADDING } from '@/shared/ui/use-bottom-padding';
@@ -69,16 +70,19 @@ export function RecordList<Item>({
   return (
     <CellAnimationContext value={hasRecentChange}>
       <LayoutAnimationConfig skipExiting>
-        <FlashList
-          {...listProps}
-          ref={listRef}
-          CellRendererComponent={AnimatedCell}
-          contentContainerStyle={CONTENT_STYLE}
-          maintainVisibleContentPosition={POSITION_MAINTENANCE}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          onScrollBeginDrag={closeOpenRow}
-        />
+        {/* `skipExiting` needs a native view as its child. */}
+        <View collapsable={false} className="flex-1">
+          <FlashList
+            {...listProps}
+            ref={listRef}
+            CellRendererComponent={AnimatedCell}
+            contentContainerStyle={CONTENT_STYLE}
+            maintainVisibleContentPosition={POSITION_MAINTENANCE}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={closeOpenRow}
+          />
+        </View>
       </LayoutAnimationConfig>
     </CellAnimationContext>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { PriceTerms, Subscription } from '@/domain/subscription';
 import type { Tone } from '@/shared/theme/tokens';
@@ -27,6 +27,9 @@ const SURFACE_CLASSES = {
   inactive: 'border-border',
 };
 
+/** At the default text size. With less room the largest amount needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 200;
+
 /** The card of a record in a list. Its parent makes it pressable and labels it. */
 export function RowLayout({
   subscription: { name, serviceId, categoryId },
@@ -38,6 +41,7 @@ export function RowLayout({
   variant = 'regular',
 }: RowLayoutProps): ReactElement {
   const category = useCategory(categoryId);
+  const { width, fontScale } = useWindowDimensions();
   const isInactive = variant === 'inactive';
   const textTone = isInactive ? 'muted' : 'foreground';
 
@@ -49,9 +53,11 @@ export function RowLayout({
           SURFACE_CLASSES[variant],
         )}
       >
-        <View className={isInactive ? 'opacity-50' : 'opacity-100'}>
-          <ServiceIcon name={name} serviceId={serviceId} category={category} />
-        </View>
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          <View className={isInactive ? 'opacity-50' : 'opacity-100'}>
+            <ServiceIcon name={name} serviceId={serviceId} category={category} />
+          </View>
+        )}
         {/* Each line wraps when its two texts do not fit, so an amount is never cut. */}
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -59,7 +65,9 @@ export function RowLayout({
               {name}
             </AppText>
             {price && (
-              <Amount amountMinor={price.priceMinor} currency={price.currency} tone={textTone} />
+              <View className="max-w-full">
+                <Amount amountMinor={price.priceMinor} currency={price.currency} tone={textTone} />
+              </View>
             )}
           </View>
           <View className="flex-row flex-wrap justify-between gap-x-2">

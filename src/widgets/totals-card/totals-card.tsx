@@ -19,11 +19,11 @@ export function TotalsCard({ totals }: TotalsCardProps): ReactElement | null {
 
   return (
     <GradientCard>
-      <View className="flex-row justify-between gap-3 pb-1">
+      <View className="flex-row flex-wrap gap-x-3 pb-1">
         <AppText variant="label" className="shrink">
           {t('totals.monthly')}
         </AppText>
-        <AppText variant="label" className="shrink text-right">
+        <AppText variant="label" className="ml-auto shrink text-right">
           {t('totals.yearly')}
         </AppText>
       </View>
