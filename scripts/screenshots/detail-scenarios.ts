@@ -36,6 +36,14 @@ export const scenarios: Scenario[] = [
   createScenario('upcoming-price', 'Spotify'),
   createScenario('shared', 'Dropbox'),
   createScenario('one-time', 'Laptop warranty'),
+  {
+    name: 'detail-expired',
+    options: { sample: '500', permission: 'granted' },
+    prepare: async (page) => {
+      await openTab(page, 'Subscriptions');
+      await pressButton(page, /, Expired /);
+    },
+  },
   createScenario('canceled', 'Audible'),
   createScenario('notice-period', 'Travel insurance', { prepare: scrollToEnd }),
   createScenario('extreme', 'International', { options: { sample: 'extremes' }, isMain: true }),

@@ -31,10 +31,12 @@ export function AmountEntryRow({
   return (
     <View className="min-h-touch flex-row items-center border-t border-border">
       <View accessible className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
-        <AppText variant="caption" tone="muted">
-          {formatDate(date)}
-        </AppText>
-        {children}
+        <View className="min-w-[40%] flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <AppText variant="caption" tone="muted">
+            {formatDate(date)}
+          </AppText>
+          {children}
+        </View>
         <View className="ml-auto">
           <Amount amountMinor={amountMinor} currency={currency} />
         </View>

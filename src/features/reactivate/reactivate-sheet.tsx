@@ -34,7 +34,6 @@ export function ReactivateSheet({
   };
   const cycleChoices = isRecurringCycle(cycle)
     ? [
-        { label: t('reactivate.today'), date: today },
         {
           label: t('reactivate.nextCycle'),
           date: addBillingCycle(today, cycle, getDayOfMonth(today)),

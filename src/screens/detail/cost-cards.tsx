@@ -27,7 +27,12 @@ export function CostCards({ subscription }: CostCardsProps): ReactElement | null
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-3">
         {costs.map(({ label, amountMinor }) => (
-          <Card key={label} accessible className="min-w-[47%] grow gap-1">
+          <Card
+            key={label}
+            accessible
+            hasPadding={false}
+            className="min-w-[47%] grow gap-0.5 px-4 py-3"
+          >
             <AppText variant="label">{label}</AppText>
             <Amount amountMinor={amountMinor} currency={currency} size="secondary" />
           </Card>

@@ -118,6 +118,19 @@ describe('Delete', () => {
     expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
   });
 
+  it('leaves a screen underneath saying that the record is gone', async () => {
+    const { scheduler } = await renderDetail(buildSubscription({ id: 'record' }));
+    await pressEnabledButton('Edit');
+    await act(() =>
+      scheduler.simulateResponse({ action: 'open', subscriptionId: 'record', billingDate: null }),
+    );
+    await confirmDelete();
+
+    await pressEnabledButton('Go back');
+
+    expect(screen.getByRole('heading', { name: 'Subscription not found' })).toBeOnTheScreen();
+  });
+
   it('keeps the sheet open when the write fails', async () => {
     const { repository } = await renderDetail(buildSubscription());
     repository.writeErrorCode = 'failed';

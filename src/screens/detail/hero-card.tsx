@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getCountdownProgress } from '@/domain/countdown-progress';
 import type { IsoInstant } from '@/domain/iso-date';
@@ -26,6 +26,8 @@ interface HeroCardProps {
 interface CanceledSummaryProps extends HeroCardProps {
   canceledAt: IsoInstant;
 }
+
+const MIN_WIDTH_FOR_PRICE_BESIDE_RING = 350;
 
 export function HeroCard({ subscription }: HeroCardProps): ReactElement {
   const { t } = useTranslation('detail');
@@ -70,27 +72,31 @@ function CountdownSummary({ subscription }: HeroCardProps): ReactElement {
   const countdown = getCountdown(subscription, today);
   const countdownTone = getCountdownTone(countdown);
   const tone = countdownTone === 'muted' ? 'accent' : countdownTone;
+  const { width, fontScale } = useWindowDimensions();
+  const isPriceBesideRing = width / fontScale >= MIN_WIDTH_FOR_PRICE_BESIDE_RING;
+  const price = (
+    <Amount amountMinor={subscription.priceMinor} currency={subscription.currency} size="hero" />
+  );
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2">
-      <View className="max-w-full gap-0.5">
-        <Amount
-          amountMinor={subscription.priceMinor}
-          currency={subscription.currency}
-          size="hero"
+    <View>
+      {!isPriceBesideRing && price}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-0.5">
+          {isPriceBesideRing && price}
+          <AppText weight="semibold" tone={tone}>
+            {getCountdownText(countdown)}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {formatLongDate(getKeyDate(subscription), today)}
+          </AppText>
+        </View>
+        <CountdownRing
+          dayCount={countdown.dayCount}
+          progress={getCountdownProgress(subscription, today, timeZone)}
+          tone={tone}
         />
-        <AppText weight="semibold" tone={tone}>
-          {getCountdownText(countdown)}
-        </AppText>
-        <AppText variant="caption" tone="muted">
-          {formatLongDate(getKeyDate(subscription), today)}
-        </AppText>
       </View>
-      <CountdownRing
-        dayCount={countdown.dayCount}
-        progress={getCountdownProgress(subscription, today, timeZone)}
-        tone={tone}
-      />
     </View>
   );
 }

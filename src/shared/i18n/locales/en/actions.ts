@@ -29,7 +29,6 @@ export const actions = {
     title: 'Reactivate {{name}}',
     renewalMessage: 'Pick the date of its next renewal.',
     expiryMessage: 'Pick the date on which it expires.',
-    today: 'Today',
     nextCycle: 'One cycle from today',
     previousDate: 'Keep {{date}}',
     done: '{{name}} is active again',

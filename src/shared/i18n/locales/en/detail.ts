@@ -36,7 +36,7 @@ export const detail = {
   },
   reminders: {
     next: 'Next: {{date}}, {{time}}',
-    noneUpcoming: 'No reminder will arrive, as their times have passed.',
+    noneUpcoming: 'All of its reminder times have passed.',
     off: 'Edit this subscription to add one.',
     deadlineOnly: 'Before the cancel deadline',
     stopped: 'Stopped until you reactivate it.',
