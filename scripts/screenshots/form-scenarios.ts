@@ -96,8 +96,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, /^Next renewal/);
       await pressButton(page, 'Previous month');
       await pressButton(page, /11 January/);
-      await page.getByRole('dialog').waitFor({ state: 'detached' });
-      await scrollDown(page, 1000);
+      await page.getByRole('button', { name: /^Remind me/ }).scrollIntoViewIfNeeded();
     },
     { isMain: true },
   ),

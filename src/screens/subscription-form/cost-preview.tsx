@@ -9,6 +9,9 @@ import { calculateRecurringCost } from '@/domain/recurring-cost';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { AppText } from '@/shared/ui/app-text';
 
+/** Keeps the yearly amount with its currency when the line wraps. */
+const NO_BREAK_SPACE = '\u00a0';
+
 export function CostPreview(): ReactElement {
   const { t } = useTranslation('form');
   const { formatMoney, groupingSeparator } = useFormatters();
@@ -27,7 +30,7 @@ export function CostPreview(): ReactElement {
     const cost = calculateRecurringCost([{ priceMinor: price.priceMinor, cycle, shareCount }]);
     return t(shareCount > 1 ? 'price.sharedCost' : 'price.cost', {
       monthly: formatMoney(cost.monthlyMinor, currency),
-      yearly: formatMoney(cost.yearlyMinor, currency),
+      yearly: formatMoney(cost.yearlyMinor, currency).replace(' ', NO_BREAK_SPACE),
     });
   }
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { flushAsyncWork, renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
@@ -194,6 +195,15 @@ describe('leaving', () => {
     await press('button', 'Close');
 
     expect(screen.queryByText('New subscription')).not.toBeOnTheScreen();
+  });
+
+  it('asks on the system Back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openFilledForm();
+    const [, pressBack] = addListener.mock.lastCall ?? [];
+    await act(() => pressBack?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('keeps a changed form on "Keep editing"', async () => {

@@ -13,13 +13,13 @@ import { CycleFields } from './cycle-fields';
 import { DetailFields } from './detail-fields';
 import { findFirstErrorField, isDetailField } from './field-order';
 import { FieldPair } from './field-pair';
-import { FormLayout } from './form-layout';
 import { NameField } from './name-field';
 import { PriceCard } from './price-card';
 import { PriceDateField } from './price-date-field';
 import { ReminderFields } from './reminder-fields';
 import { RenewalField } from './renewal-field';
 import { SaveButton } from './save-button';
+import { SubscriptionFormLayout } from './subscription-form-layout';
 import { TrialFields } from './trial-fields';
 import { useSubscriptionForm } from './use-subscription-form';
 
@@ -44,7 +44,7 @@ export function SubscriptionForm({ subscription }: SubscriptionFormProps): React
 
   return (
     <FormProvider {...form}>
-      <FormLayout
+      <SubscriptionFormLayout
         title={t(original ? 'editTitle' : 'addTitle')}
         footer={<SaveButton original={original} onInvalid={revealErrors} />}
         scrollTarget={scrollTarget}
@@ -67,7 +67,7 @@ export function SubscriptionForm({ subscription }: SubscriptionFormProps): React
           }}
         />
         {areDetailsOpen && <DetailFields />}
-      </FormLayout>
+      </SubscriptionFormLayout>
     </FormProvider>
   );
 }

@@ -15,7 +15,7 @@ import { useBottomPadding } from '@/shared/ui/use-bottom-padding';
 
 import { ScrollRequestContext } from './scroll-anchor';
 
-interface FormLayoutProps {
+interface SubscriptionFormLayoutProps {
   title: string;
   footer: ReactNode;
   /** The field to bring into view. `onScrolled` must reset it to null. */
@@ -30,13 +30,13 @@ const KEYBOARD_GAP = 12;
 const SCROLL_MARGIN = 72;
 
 /** The footer rides on the keyboard, and the focused field stays above both. */
-export function FormLayout({
+export function SubscriptionFormLayout({
   title,
   footer,
   scrollTarget,
   onScrolled,
   children,
-}: FormLayoutProps): ReactElement {
+}: SubscriptionFormLayoutProps): ReactElement {
   const navigation = useNavigation();
   const bottomPadding = useBottomPadding();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
