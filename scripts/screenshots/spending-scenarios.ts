@@ -50,6 +50,10 @@ async function editBudget(page: Page): Promise<void> {
   await pressButton(page, /^Monthly budget,/);
 }
 
+async function selectCurrency(page: Page, currency: string): Promise<void> {
+  await page.getByRole('radio', { name: currency }).click();
+}
+
 async function openSecondMonth(page: Page): Promise<void> {
   await page
     .getByRole('button', { name: /^\w+ \d{4}, [A-Z]{3} / })
@@ -58,7 +62,7 @@ async function openSecondMonth(page: Page): Promise<void> {
 }
 
 async function openMonthWithoutCharges(page: Page): Promise<void> {
-  await page.getByRole('radio', { name: 'USD' }).click();
+  await selectCurrency(page, 'JPY');
   await openSecondMonth(page);
 }
 
@@ -94,6 +98,10 @@ export const scenarios: Scenario[] = [
     (page) => scrollDown(page, SCROLL_TO_END),
     true,
   ),
+  createScenario('spending-no-forecast', { sample: 'extremes' }, async (page) => {
+    await selectCurrency(page, 'USD');
+    await scrollDown(page, SCROLL_TO_END);
+  }),
   createScenario('spending-500', { sample: '500' }, (page) => scrollDown(page, 420)),
   createScenario('spending-within-budget', { sample: 'dozen' }, (page) => saveBudget(page, '150')),
   createScenario(

@@ -3,15 +3,15 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { CurrencyCode } from '@/domain/currency';
-import { calculateCurrencyTotals } from '@/domain/currency-totals';
 import type { BudgetErrorCode, BudgetFormOutput, BudgetFormValues } from '@/domain/spending/budget';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { AppText } from '@/shared/ui/app-text';
 import { AppTextInput } from '@/shared/ui/app-text-input';
 import { FieldError } from '@/shared/ui/field-error';
 import { GradientCard } from '@/shared/ui/gradient-card';
-import { useData } from '@/stores/app-context';
 import { usePriceErrorText } from '@/widgets/currency-select/use-price-error-text';
+
+import { CurrentTotal } from './current-total';
 
 interface BudgetAmountCardProps {
   control: Control<BudgetFormValues, unknown, BudgetFormOutput>;
@@ -25,12 +25,8 @@ export function BudgetAmountCard({
   onSubmit,
 }: BudgetAmountCardProps): ReactElement {
   const { t } = useTranslation('spending');
-  const { formatMoney, formatPriceInput } = useFormatters();
+  const { formatPriceInput } = useFormatters();
   const getPriceErrorText = usePriceErrorText();
-  const subscriptions = useData((state) => state.subscriptions);
-  const total = calculateCurrencyTotals(subscriptions, currency).find(
-    (currencyTotal) => currencyTotal.currency === currency,
-  );
   const {
     field: { ref: inputRef, value: amountText, onChange: changeAmountText },
     fieldState: { error },
@@ -43,9 +39,6 @@ export function BudgetAmountCard({
 
   const label = t('budget.amountLabel', { currency });
   const errorText = error && getErrorText(error.message as BudgetErrorCode);
-  const hint = t('budget.currentTotal', {
-    amount: formatMoney(total?.monthlyMinor ?? 0, currency),
-  });
 
   return (
     <GradientCard hasError={errorText !== undefined}>
@@ -54,7 +47,7 @@ export function BudgetAmountCard({
         ref={inputRef}
         variant="display"
         aria-label={label}
-        accessibilityHint={errorText ?? hint}
+        accessibilityHint={errorText}
         placeholder={formatPriceInput(0, currency)}
         value={amountText}
         onChangeText={changeAmountText}
@@ -65,13 +58,7 @@ export function BudgetAmountCard({
         autoFocus
         className="min-h-field py-0"
       />
-      {errorText ? (
-        <FieldError message={errorText} />
-      ) : (
-        <AppText variant="caption" tone="muted">
-          {hint}
-        </AppText>
-      )}
+      {errorText ? <FieldError message={errorText} /> : <CurrentTotal currency={currency} />}
     </GradientCard>
   );
 }

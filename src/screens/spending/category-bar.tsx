@@ -47,7 +47,9 @@ export function CategoryBar({ cost, currency }: CategoryBarProps): ReactElement 
         <AppText className="shrink">
           {categoryName} <AppText tone="muted">{percentText}</AppText>
         </AppText>
-        <Amount amountMinor={monthlyMinor} currency={currency} />
+        <View className="ml-auto max-w-full">
+          <Amount amountMinor={monthlyMinor} currency={currency} />
+        </View>
       </View>
       <View className="rounded-full bg-raised">
         <GrowingBar

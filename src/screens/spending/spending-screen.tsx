@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -21,8 +21,12 @@ export function SpendingScreen(): ReactElement {
   const subscriptions = useFocusedSubscriptions();
   const defaultCurrency = useData((state) => state.settings.defaultCurrency);
   const today = useData((state) => state.today);
-  const overview = calculateSpendingOverview(subscriptions, defaultCurrency, today);
   const [pickedCurrency, setPickedCurrency] = useState<CurrencyCode | null>(null);
+  // React Compiler would recompute the forecast whenever `pickedCurrency` changes.
+  const overview = useMemo(
+    () => calculateSpendingOverview(subscriptions, defaultCurrency, today),
+    [subscriptions, defaultCurrency, today],
+  );
   const { totals, currencies, hasCosts } = overview;
   const currency = currencies.find((code) => code === pickedCurrency) ?? currencies[0];
 

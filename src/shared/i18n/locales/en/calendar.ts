@@ -6,7 +6,7 @@ export const calendar = {
   legend: {
     renewal: 'Renewal',
     trialEnd: 'Trial ends',
-    deadline: 'Cancel deadline',
+    deadline: 'Cancel by',
     expiry: 'Expires',
   },
   upcomingEvent: {

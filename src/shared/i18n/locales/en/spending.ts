@@ -28,7 +28,7 @@ export const spending = {
   insights: {
     priceRises: {
       title: 'Price rises',
-      summary: 'more a year than 12 months ago',
+      summary: 'more each year, from rises in the last 12 months',
       perYear: 'more a year',
       sharePerYear: 'more a year for you',
       emptyTitle: 'No price rises',
