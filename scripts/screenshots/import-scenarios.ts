@@ -7,24 +7,24 @@ import type { Scenario } from './scenario';
 const DOZEN = { sample: 'dozen' } as const;
 
 const CLEAN_LIST = `Service,Cost,Billing,Next payment,Status
-Dropbox,€119.88,Annual,2027-03-14,Active
-Audible,€9.95,Monthly,2027-01-28,Trial
+Notion,€119.88,Annual,2027-03-14,Active
+Crunchyroll,€9.95,Monthly,2027-01-28,Trial
 Bike insurance,€21.50,Quarterly,2027-02-01,Active
 Veggie box,€32,every 2 weeks,2027-01-19,Active
 Deezer,€11.99,Monthly,2026-11-03,Paused`;
 
 const MESSY_LIST = `Service,Cost,Billing,Next payment,Owner
-Dropbox,€119.88,Annual,2027-03-14,Sam
+Notion,€119.88,Annual,2027-03-14,Sam
 Netflix,€13.99,Monthly,2027-01-16,Sam
 Bike insurance,€21.50,Quarterly,,Robin
-Audible,€9.95,Monthly,,Robin
+Crunchyroll,€9.95,Monthly,,Robin
 Veggie box,about 30,every 2 weeks,2027-01-19,
-Dropbox,€119.88,Annual,2027-03-14,Sam
+Notion,€119.88,Annual,2027-03-14,Sam
 Parking,€45,Monthly,2027-02-30,`;
 
 const AMBIGUOUS_LIST = `Service,Monthly cost,Billing,Due
-Dropbox,$9.99,Yearly,03/04/2027
-Audible,$14.95,Monthly,02/05/2027`;
+Notion,$9.99,Yearly,03/04/2027
+Crunchyroll,$14.95,Monthly,02/05/2027`;
 
 const UNREADABLE_FILES = {
   empty: '',
@@ -61,7 +61,9 @@ export const scenarios: Scenario[] = [
     await page.getByRole('checkbox', { name: /^Netflix/ }).click();
   }),
   createScenario('dates', MESSY_LIST, (page) => pressButton(page, 'Set all')),
-  createScenario('date-picker', MESSY_LIST, (page) => pressButton(page, /^Audible.*Pick a date$/)),
+  createScenario('date-picker', MESSY_LIST, (page) =>
+    pressButton(page, /^Crunchyroll.*Pick a date$/),
+  ),
   {
     ...createScenario('questions', AMBIGUOUS_LIST, (page) =>
       page.getByRole('radio', { name: 'USD' }).click(),
@@ -70,7 +72,7 @@ export const scenarios: Scenario[] = [
   },
   createScenario('more-questions', 'Name,Price\nBike insurance,1.250'),
   createScenario('columns', MESSY_LIST, (page) => pressButton(page, /not recognized$/)),
-  createScenario('no-header', 'Dropbox,119.88,yearly\nAudible,9.95,monthly'),
+  createScenario('no-header', 'Notion,119.88,yearly\nCrunchyroll,9.95,monthly'),
   createScenario('finished', CLEAN_LIST, (page) => pressButton(page, /^Import \d+/)),
   {
     ...createScenario('full-disk', CLEAN_LIST, (page) => pressButton(page, /^Import \d+/)),

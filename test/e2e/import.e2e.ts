@@ -17,7 +17,7 @@ testPreview('imports a spreadsheet after its questions', { now: NOW }, async (pa
   await pressButton(page, 'Import a list');
   await pickImportFile(page, LIST);
   await page.getByRole('radio', { name: 'CAD' }).click();
-  await page.getByRole('radio', { name: 'Feb 1, 2027' }).click();
+  await page.getByRole('radio', { name: '1 Feb 2027' }).click();
   await expectVisible(page.getByText('Row 5: Parking'));
 
   await pressButton(page, /^City Gym.*Pick a date$/);

@@ -41,7 +41,7 @@ const SAVED_LISTS: Record<string, string[]> = {
     'Café Cloud,€12.99,Monthly,"Jan 31, 2027"',
     ',,,',
     'Total Gym,"EUR 1,200.50",Yearly,4th March 2027',
-    'Monthly total,€113.03,,',
+    'Total monthly spending (2 plans),€113.03,,',
   ],
   'a sep line and serial dates': [
     'sep=|',
@@ -105,6 +105,11 @@ describe('a row', () => {
   it('renews one cycle after a last payment made today', () => {
     const { subscriptions } = parseLines(['Name,Price,Last paid', 'Gym,€10/month,2027-01-11']);
     expect(subscriptions[0]?.nextRenewal).toBe('2027-02-11');
+  });
+
+  it('does not expire on the day of a one-time purchase', () => {
+    const { subscriptions } = parseLines(['Name,Price,Cycle,Start date', 'TV,€0,once,2026-05-01']);
+    expect(subscriptions[0]?.nextRenewal).toBeNull();
   });
 
   it('is canceled when paused', () => {

@@ -13,7 +13,7 @@ export const MAX_IMPORT_RECORD_COUNT = 10_000;
 export type ImportFormat =
   'spreadsheet' | 'foredue' | 'wallos' | 'subtrackr' | 'recurringExpenseTracker';
 
-export type FileErrorCode =
+type FileErrorCode =
   | 'empty'
   | 'tooLarge'
   | 'tooManyRecords'
@@ -63,7 +63,7 @@ export interface RejectedRow extends Rejection {
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 export type DecimalSeparator = '.' | ',';
 /** Whether a price under a header such as "Monthly cost" is what one billing charges. */
-export type PriceBasis = 'charge' | 'average';
+type PriceBasis = 'charge' | 'average';
 
 /** `example` is the text of the first cell that raised the question. */
 export type ImportQuestion = { example: string } & (

@@ -12,7 +12,7 @@ export interface PriceLabel {
   cycle: BillingCycle | null;
 }
 
-export interface PriceCell extends PriceLabel {
+interface PriceCell extends PriceLabel {
   /** The number alone, for `parsePrice`. */
   amountText: string;
 }

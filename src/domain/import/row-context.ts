@@ -26,7 +26,7 @@ const DATE_FIELDS: readonly ImportField[] = [
 ];
 
 /** What the file as a whole settles for each of its rows. */
-export interface FileContext extends ImportOptions {
+interface FileContext extends ImportOptions {
   format: ImportFormat;
   dateOrders: readonly DateOrder[];
   decimalSeparator: DecimalSeparator | null;

@@ -72,9 +72,11 @@ export function readRenewal(row: SourceRow, cycle: BillingCycle, context: RowCon
   const anchorDay = knownDate === null ? null : getDayOfMonth(knownDate);
 
   if (!row.cells.nextRenewal) {
+    // The day of a one-time purchase does not say when it expires.
+    const isPredictable = knownDate !== null && isRecurringCycle(cycle);
     const minDate = lastPayment === today ? addDays(today, 1) : today;
     return {
-      nextRenewal: knownDate && findBillingDate(knownDate, cycle, minDate),
+      nextRenewal: isPredictable ? findBillingDate(knownDate, cycle, minDate) : null,
       anchorDay,
       startDate,
     };

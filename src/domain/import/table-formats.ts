@@ -2,7 +2,7 @@ import type { ColumnRole } from './column-roles';
 import type { ImportFormat } from './import-types';
 
 /** What a known exporter's table needs beyond the general rules. Headers are in lower case. */
-export interface TableFormat {
+interface TableFormat {
   format: ImportFormat;
   identifyingHeaders: string[];
   rolesByHeader: ReadonlyMap<string, ColumnRole>;

@@ -17,7 +17,10 @@ const TOTAL_WORDS = new Set(
   listPhraseKeys(`total, totals, subtotal, sum, average, summe, gesamt, gesamtsumme, gesamtkosten,
     insgesamt, zwischensumme, suma, totaux, somme, итого, итог, всего`),
 );
-const TOTAL_QUALIFIERS = new Set(listPhraseKeys('grand, sub, sous, général, cost, costs, spend'));
+const TOTAL_QUALIFIERS = new Set(
+  listPhraseKeys(`grand, sub, sous, général, all, active, cost, costs, spend, spending, expenses,
+    amount, price, subscriptions, kosten, ausgaben, gastos, dépenses, расходы`),
+);
 
 function countValues({ cells }: TableRow): number {
   return cells.filter((cell) => cell !== '').length;
@@ -45,7 +48,8 @@ function sampleColumn(rows: readonly TableRow[], header: string, index: number):
 
 /** True for "Total" and "Monthly total (EUR)", but not for "Total Gym". */
 function isTotalLabel(text: string): boolean {
-  const words = text.length <= MAX_LABEL_LENGTH ? splitWords(text) : [];
+  if (text.length > MAX_LABEL_LENGTH) return false;
+  const words = splitWords(text.replace(/\(.*\)/, ''));
   return (
     words.some((word) => TOTAL_WORDS.has(word)) &&
     words.every(

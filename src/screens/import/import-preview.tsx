@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DiscardSheet } from '@/features/discard-guard/discard-sheet';
@@ -11,7 +11,7 @@ import { useImportWrite } from '@/features/import/use-import-write';
 import { ColumnRow } from './column-row';
 import { MissingDateSheets, type DateSheetState } from './missing-date-sheets';
 import { PreviewFooter } from './preview-footer';
-import { listPreviewItems, type PreviewItem } from './preview-items';
+import { findOpenItemIndex, listPreviewItems, type PreviewItem } from './preview-items';
 import { PreviewSectionHeader } from './preview-section-header';
 import { PreviewSummary } from './preview-summary';
 import { QuestionCard } from './question-card';
@@ -30,6 +30,19 @@ export function ImportPreview({ file, onImported }: ImportPreviewProps): ReactEl
   const { sheetProps } = useDiscardGuard(draft.isDirty && progress === null);
   const [showsColumns, setShowsColumns] = useState(result.missingFields.length > 0);
   const [dateSheet, setDateSheet] = useState<DateSheetState>({ openSheet: null, record: null });
+  const listRef = useRef<FlashListRef<PreviewItem>>(null);
+  const items = listPreviewItems(result, plan, showsColumns);
+  const openItemIndex = findOpenItemIndex(items, draft);
+
+  function showOpenItem(): void {
+    void listRef.current?.scrollToIndex({
+      index: openItemIndex,
+      viewPosition: 0.2,
+      animated: true,
+    });
+    const item = items[openItemIndex];
+    if (item?.type === 'undated') setDateSheet({ openSheet: 'calendar', record: item.record });
+  }
 
   function renderContent(item: PreviewItem): ReactElement {
     switch (item.type) {
@@ -79,7 +92,8 @@ export function ImportPreview({ file, onImported }: ImportPreviewProps): ReactEl
     <>
       <View className={progress === null ? 'flex-1' : 'pointer-events-none flex-1 opacity-50'}>
         <FlashList
-          data={listPreviewItems(result, plan, showsColumns)}
+          ref={listRef}
+          data={items}
           keyExtractor={({ type, id }) => `${type} ${id}`}
           getItemType={({ type }) => type}
           // Opening the columns inserts rows, and the summary above them must stay in view.
@@ -99,6 +113,7 @@ export function ImportPreview({ file, onImported }: ImportPreviewProps): ReactEl
       <PreviewFooter
         draft={draft}
         progress={progress}
+        onShowOpenItem={openItemIndex === -1 ? undefined : showOpenItem}
         onImport={() => writeRecords(plan.addedRecords)}
       />
       <MissingDateSheets draft={draft} state={dateSheet} onChange={setDateSheet} />

@@ -12,13 +12,20 @@ interface PreviewFooterProps {
   /** The fraction written, or null while no write is running. */
   progress: number | null;
   onImport: () => void;
+  /** Undefined when no decision is open. */
+  onShowOpenItem?: () => void;
 }
 
-export function PreviewFooter({ draft, progress, onImport }: PreviewFooterProps): ReactElement {
+export function PreviewFooter({
+  draft,
+  progress,
+  onImport,
+  onShowOpenItem,
+}: PreviewFooterProps): ReactElement {
   const { t } = useTranslation('importing');
   const { addedRecords, openQuestionCount, missingDateCount, canImport } = draft.plan;
 
-  /** While the import is blocked, the button names the next step. */
+  /** While the import is blocked, the button names the next step and leads to it. */
   function getLabel(): string {
     if (progress !== null) return t('footer.writing');
     if (draft.result.missingFields.length > 0) return t('footer.assignColumns');
@@ -37,9 +44,9 @@ export function PreviewFooter({ draft, progress, onImport }: PreviewFooterProps)
       <Button
         label={getLabel()}
         variant={canImport ? 'primary' : 'secondary'}
-        isDisabled={!canImport}
+        isDisabled={!canImport && !onShowOpenItem}
         isLoading={progress !== null || draft.isStale}
-        onPress={onImport}
+        onPress={onShowOpenItem ?? onImport}
         className="grow"
       />
     </ScreenFooter>

@@ -1,4 +1,5 @@
-import { getQuestionKey } from '@/domain/import/import-questions';
+import { isDateMissing } from '@/domain/import/import-changes';
+import { getQuestionKey, isQuestionAnswered } from '@/domain/import/import-questions';
 import type { DuplicateEntry, ImportPlan } from '@/domain/import/import-plan';
 import type {
   ImportColumn,
@@ -7,6 +8,7 @@ import type {
   ImportResult,
   RejectedRow,
 } from '@/domain/import/import-types';
+import type { ImportDraft } from '@/features/import/use-import-draft';
 
 export type PreviewSection = 'questions' | 'undated' | 'rejected' | 'duplicates' | 'complete';
 
@@ -58,4 +60,16 @@ export function listPreviewItems(
       completeRecords.map((record) => ({ type: 'complete', id: record.rowNumber, record })),
     ),
   ];
+}
+
+/** The index of the first question or date that blocks the import, or -1. */
+export function findOpenItemIndex(
+  items: readonly PreviewItem[],
+  { answers, skipsUndatedRows }: ImportDraft,
+): number {
+  return items.findIndex(
+    (item) =>
+      (item.type === 'question' && !isQuestionAnswered(item.question, answers)) ||
+      (item.type === 'undated' && !skipsUndatedRows && isDateMissing(item.record)),
+  );
 }

@@ -39,7 +39,7 @@ export const importing = {
     notUtf8: {
       title: 'Save this file as CSV UTF-8',
       message:
-        'In Excel, choose Save As, then “CSV UTF-8”. In Google Sheets or Numbers, download or export it as CSV.',
+        'In Excel, choose “CSV UTF-8” under Save As. In Google Sheets or Numbers, download or export it as CSV.',
     },
     workbook: {
       title: 'This is a workbook or a ZIP file',
@@ -185,7 +185,7 @@ export const importing = {
     skipAll: 'Skip all',
   },
   rejected: {
-    hint: 'Fix these in the file, or add them by hand later.',
+    hint: 'Fix them in the file, or add them later.',
     row: 'Row {{rowNumber}}',
     namedRow: 'Row {{rowNumber}}: {{name}}',
   },
@@ -211,10 +211,10 @@ export const importing = {
   footer: {
     import_one: 'Import {{count}} subscription',
     import_other: 'Import {{count}} subscriptions',
-    answerQuestions_one: '{{count}} question to answer',
-    answerQuestions_other: '{{count}} questions to answer',
-    setDates_one: '{{count}} date to set',
-    setDates_other: '{{count}} dates to set',
+    answerQuestions_one: 'Answer {{count}} question',
+    answerQuestions_other: 'Answer {{count}} questions',
+    setDates_one: 'Set {{count}} missing date',
+    setDates_other: 'Set {{count}} missing dates',
     assignColumns: 'Choose the columns first',
     nothing: 'Nothing to import',
     writing: 'Importing',
