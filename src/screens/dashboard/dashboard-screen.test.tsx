@@ -124,7 +124,9 @@ describe('catch up all', () => {
 
     await pressButton('Catch up all');
 
-    expect(await screen.findByRole('heading', { name: 'Catch up 1 subscription?' })).toBeVisible();
+    expect(
+      await screen.findByRole('heading', { name: 'Catch up 1 subscription?' }),
+    ).toBeOnTheScreen();
   });
 
   it('is absent when no overdue record can renew', async () => {
