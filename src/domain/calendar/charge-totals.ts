@@ -2,7 +2,7 @@ import { compareCurrencies, type CurrencyCode } from '../currency';
 import { groupBy } from '../group-by';
 import type { BillingEvent } from './billing-events';
 
-export interface ChargeTotal {
+interface ChargeTotal {
   currency: CurrencyCode;
   totalMinor: number;
 }

@@ -19,7 +19,7 @@ export interface RecordCost {
   monthlyMinor: number;
 }
 
-export interface CostBreakdown {
+interface CostBreakdown {
   /** Most costly first. */
   categoryCosts: CategoryCost[];
   /** The ten most costly records, most costly first. */

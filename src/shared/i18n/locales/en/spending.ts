@@ -28,7 +28,7 @@ export const spending = {
   insights: {
     priceRises: {
       title: 'Price rises',
-      summary: 'more each year, from rises in the last 12 months',
+      summary: 'more a year, from the past year’s rises',
       perYear: 'more a year',
       sharePerYear: 'more a year for you',
       emptyTitle: 'No price rises',
