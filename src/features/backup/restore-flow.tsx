@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProgressBar } from '@/shared/ui/progress-bar';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
 
 import { BackupFilePrompt } from './backup-file-prompt';
 import { RestorePreview } from './restore-preview';
+import { RestoreProgress } from './restore-progress';
 import { RestoreResult } from './restore-result';
-import { StatusPage } from './status-page';
 import { useRestore } from './use-restore';
 
 interface RestoreFlowProps {
@@ -31,9 +30,7 @@ export function RestoreFlow({ onBack, onRestored, onDone }: RestoreFlowProps): R
         <BackupFilePrompt error={state.error} isPicking={isPicking} onPick={pickBackup} />
       )}
       {(state.step === 'reading' || state.step === 'writing') && (
-        <StatusPage icon="archive" title={t(`restore.${state.step}`)}>
-          <ProgressBar fraction={state.fraction} label={t(`restore.${state.step}`)} />
-        </StatusPage>
+        <RestoreProgress title={t(`restore.${state.step}`)} fraction={state.fraction} />
       )}
       {state.step === 'previewing' && (
         <RestorePreview
