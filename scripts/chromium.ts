@@ -23,7 +23,7 @@ function findChromiumPath(): string {
     return configuredPath;
   }
 
-  const searchDirectories = (process.env.PATH ?? '').split(path.delimiter);
+  const searchDirectories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
     searchDirectories.map((directory) => path.join(directory, name)),
   );

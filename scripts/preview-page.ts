@@ -10,7 +10,7 @@ export interface PhoneOptions {
   pixelRatio?: number;
 }
 
-export const PHONE_SIZES = {
+const PHONE_SIZES = {
   regular: { viewport: { width: 393, height: 852 }, insets: { top: 59, bottom: 34 } },
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 };

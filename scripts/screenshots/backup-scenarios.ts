@@ -4,7 +4,7 @@ import { buildBackupText } from '@test/builders/backup-builder';
 import { buildContext } from '@test/builders/subscription-builder';
 import { generateRecords } from '@dev/sample-data/generated-records';
 
-import { openBackupScreen, pickBackupFile } from '../backup-actions';
+import { openBackupScreen, pickFile } from '../file-actions';
 import { pressButton } from '../page-actions';
 import type { Scenario } from './scenario';
 
@@ -26,7 +26,7 @@ function createPressStep(name: string | RegExp): Step {
 function createPickStep(editText = (text: string) => text): Step {
   return async (page) => {
     const text = await buildBackupText({ subscriptions: generateRecords(45, buildContext()) });
-    await pickBackupFile(page, editText(text));
+    await pickFile(page, editText(text));
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { openImportScreen, pickImportFile } from '../import-actions';
+import { openImportScreen, pickFile } from '../file-actions';
 import { pressButton, scrollDown } from '../page-actions';
 import type { Scenario } from './scenario';
 
@@ -45,7 +45,7 @@ function createScenario(
     options: DOZEN,
     prepare: async (page) => {
       await openImportScreen(page);
-      await pickImportFile(page, content);
+      await pickFile(page, content);
       await page.getByRole('button', { name: 'Choose another file' }).waitFor();
       await runSteps?.(page);
     },

@@ -14,7 +14,7 @@ export interface Billing {
   isExpiry: boolean;
 }
 
-export function subtractNoticePeriod(date: IsoDate, { unit, count }: NoticePeriod): IsoDate {
+function subtractNoticePeriod(date: IsoDate, { unit, count }: NoticePeriod): IsoDate {
   return unit === 'days' ? addDays(date, -count) : addMonths(date, -count);
 }
 

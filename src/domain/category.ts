@@ -40,6 +40,11 @@ export const BUILT_IN_CATEGORY_IDS = Object.keys(BUILT_IN_CATEGORY_COLORS) as Bu
 
 export const CATEGORY_COLORS: readonly string[] = Object.values(BUILT_IN_CATEGORY_COLORS);
 
+/** Cycles through the palette, so that consecutive new categories differ. */
+export function getSuggestedColor(categoryCount: number): string {
+  return CATEGORY_COLORS[categoryCount % CATEGORY_COLORS.length] as string;
+}
+
 export function isBuiltInCategoryId(categoryId: string): categoryId is BuiltInCategoryId {
   return Object.hasOwn(BUILT_IN_CATEGORY_COLORS, categoryId);
 }

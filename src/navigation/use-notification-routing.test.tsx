@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeScheduler } from '@dev/stand-ins/fake-scheduler';
-import { createTestServices, flushAsyncWork, mountApp, renderApp } from '@test/app/render-app';
-import { pressEnabledButton } from '@test/app/render-detail';
+import { createTestServices, mountApp, renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { ReminderResponse } from '@/services/reminders/reminder-scheduler';
+import { flushAsyncWork, pressButton } from '@test/app/controls';
 
 const subscription = buildSubscription();
 const subscriptions = [subscription];
@@ -23,7 +23,7 @@ async function sendResponse(scheduler: FakeScheduler, response: ReminderResponse
 }
 
 async function startNewRecord() {
-  await pressEnabledButton('Add subscription');
+  await pressButton('Add subscription');
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Unsaved');
 }
 
@@ -61,7 +61,7 @@ describe('a tap', () => {
     await startNewRecord();
 
     await sendResponse(scheduler, OPEN);
-    await pressEnabledButton('Back');
+    await pressButton('Back');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Unsaved');
   });

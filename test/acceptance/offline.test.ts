@@ -6,7 +6,8 @@ import { NodeDatabase } from '@test/storage/node-database';
 
 import { createSqliteRepository } from '@/services/storage/sqlite-repository';
 
-import { addRecord, editPrice, openRecord, pressControl } from './user-actions';
+import { addRecord, editPrice, openRecord } from '@test/app/record-actions';
+import { pressButton, pressControl } from '@test/app/controls';
 
 const database = new NodeDatabase();
 const networkApi = jest.fn(() => {
@@ -28,11 +29,11 @@ test('acceptance 12: offline changes are still there after a restart', async () 
   await pressControl('tab', 'Subscriptions');
   await openRecord('Streamly');
   await editPrice('12.99');
-  await pressControl('button', 'Back');
+  await pressButton('Back');
   await openRecord('Cloudly');
-  await pressControl('button', 'Delete');
+  await pressButton('Delete');
   await screen.findByRole('heading', { name: 'Delete Cloudly?' });
-  await pressControl('button', 'Delete');
+  await pressButton('Delete');
 
   await screen.unmount();
   await renderApp({ repository: createSqliteRepository(database) });

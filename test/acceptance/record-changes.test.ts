@@ -4,7 +4,8 @@ import { renderApp } from '@test/app/render-app';
 import { getRow, getRowNames } from '@test/app/row-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
-import { editPrice, openRecord, pressControl } from './user-actions';
+import { editPrice, openRecord } from '@test/app/record-actions';
+import { pressButton, pressControl } from '@test/app/controls';
 
 test('acceptance 5: an edited price is listed and charted beside the earlier one', async () => {
   await renderApp({ subscriptions: [buildSubscription({ priceMinor: 999 })] });
@@ -28,8 +29,8 @@ test('acceptance 7: "Mark renewed" takes a record out of Overdue', async () => {
   expect(getRow('Streamly')).toHaveAccessibleName(/Overdue by 1 day/);
 
   await openRecord('Streamly');
-  await pressControl('button', 'Mark renewed');
-  await pressControl('button', 'Back');
+  await pressButton('Mark renewed');
+  await pressButton('Back');
 
   expect(screen.queryByRole('heading', { name: /^Overdue/ })).toBeNull();
   expect(getRow('Streamly')).toHaveAccessibleName(/Feb 10/);
@@ -39,10 +40,10 @@ test('acceptance 8: a renewal on 31 January returns to 31 March', async () => {
   await renderApp({ subscriptions: [buildSubscription({ nextRenewal: '2027-01-31' })] });
   await openRecord('Streamly');
 
-  await pressControl('button', 'Mark renewed');
+  await pressButton('Mark renewed');
   expect(screen.getByText('Sunday, February 28')).toBeOnTheScreen();
 
-  await pressControl('button', 'Mark renewed');
+  await pressButton('Mark renewed');
   expect(screen.getByText('Wednesday, March 31')).toBeOnTheScreen();
 });
 
@@ -51,9 +52,9 @@ test('acceptance 9: a canceled record leaves the totals and loses its reminders'
   expect(scheduler.pending).not.toEqual([]);
 
   await openRecord('Streamly');
-  await pressControl('button', 'Cancel');
-  await pressControl('button', 'Mark canceled');
-  await pressControl('button', 'Back');
+  await pressButton('Cancel');
+  await pressButton('Mark canceled');
+  await pressButton('Back');
 
   expect(scheduler.pending).toEqual([]);
   expect(screen.queryByRole('summary')).toBeNull();
@@ -65,9 +66,9 @@ test('acceptance 9: a canceled record leaves the totals and loses its reminders'
 test('acceptance 11: an empty name and a missing trial end both show errors', async () => {
   const { repository } = await renderApp();
 
-  await pressControl('button', 'Add subscription');
+  await pressButton('Add subscription');
   await pressControl('switch', 'Free trial');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert', { name: 'Enter a name.' })).toBeOnTheScreen();
   expect(screen.getByRole('alert', { name: 'Pick the day the trial ends.' })).toBeOnTheScreen();

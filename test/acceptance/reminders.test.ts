@@ -3,17 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '@test/app/render-app';
 import { getRow } from '@test/app/row-actions';
 
-import { addRecord, pressControl, startNewRecord } from './user-actions';
+import { addRecord, startNewRecord } from '@test/app/record-actions';
+import { pressButton, pressControl } from '@test/app/controls';
 
 test('acceptance 6: a trial counts down and has one reminder for tomorrow', async () => {
   const { scheduler } = await renderApp();
 
   await startNewRecord({ name: 'Streamly', price: '10.00' });
   await pressControl('switch', 'Free trial');
-  await pressControl('button', /^Trial ends/);
-  await pressControl('button', /^Wednesday, January 13/);
+  await pressButton(/^Trial ends/);
+  await pressButton(/^Wednesday, January 13/);
   await pressControl('checkbox', '3 days before');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('heading', { name: /^Trials ending/ })).toBeOnTheScreen();
   expect(getRow('Streamly')).toHaveAccessibleName(/Trial ends in 2 days/);
@@ -27,7 +28,7 @@ test('acceptance 10: with notifications denied the record is saved and a banner 
   scheduler.promptAnswer = 'denied';
 
   await addRecord({ name: 'Streamly', price: '10.00' });
-  await pressControl('button', 'Open settings');
+  await pressButton('Open settings');
 
   expect(repository.data?.subscriptions).toMatchObject([{ name: 'Streamly' }]);
   expect(openSystemSettings).toHaveBeenCalledTimes(1);

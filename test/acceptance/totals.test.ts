@@ -5,7 +5,8 @@ import { getRow } from '@test/app/row-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
 import { InMemoryRepository } from '@test/storage/in-memory-repository';
 
-import { pressControl, startNewRecord } from './user-actions';
+import { startNewRecord } from '@test/app/record-actions';
+import { pressButton, pressControl } from '@test/app/controls';
 
 function getTotalLines() {
   return screen.queryAllByRole('summary').map(({ props }) => props['aria-label']);
@@ -25,10 +26,10 @@ test('acceptance 2: a monthly record shows its countdown and both totals', async
   await renderApp();
 
   await startNewRecord({ name: 'Streamly', price: '10.00' });
-  await pressControl('button', /^Next renewal/);
-  await pressControl('button', 'Previous month');
-  await pressControl('button', /^Saturday, January 16/);
-  await pressControl('button', 'Save');
+  await pressButton(/^Next renewal/);
+  await pressButton('Previous month');
+  await pressButton(/^Saturday, January 16/);
+  await pressButton('Save');
 
   expect(screen.getByRole('heading', { name: /^Due in the next 30 days/ })).toBeOnTheScreen();
   expect(getRow('Streamly')).toHaveAccessibleName(/Renews in 5 days/);

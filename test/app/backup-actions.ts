@@ -1,10 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeFileService } from '@test/files/fake-file-service';
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from './controls';
 
 export async function openBackupScreen() {
   await fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { FakeClock } from '@dev/stand-ins/fake-clock';
@@ -15,6 +15,7 @@ import type { Subscription } from '@/domain/subscription';
 import { createInitialData } from '@/domain/user-data';
 import type { ReminderPermission } from '@/services/reminders/reminder-scheduler';
 import type { Repository } from '@/services/storage/repository';
+import { flushAsyncWork } from './controls';
 
 interface AppOptions<AppRepository> {
   subscriptions?: readonly Subscription[];
@@ -53,11 +54,6 @@ export function createTestServices<AppRepository extends Repository = InMemoryRe
     openSystemSettings: jest.fn(async () => undefined),
     TimePicker: PreviewTimePicker,
   };
-}
-
-/** Lets pending writes and the reminder reconciliation finish. */
-export async function flushAsyncWork() {
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 /** Mounts the whole app on `services`, and resolves once its first screen shows. */

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Subscription } from '@/domain/subscription';
 import type { ReminderPermission } from '@/services/reminders/reminder-scheduler';
 
-import { flushAsyncWork, renderApp } from './render-app';
+import { renderApp } from './render-app';
 
 /** Renders the app with `subscription` as its only record, and opens its Detail screen. */
 export async function renderDetail(subscription: Subscription, permission?: ReminderPermission) {
@@ -17,12 +17,4 @@ export async function renderDetail(subscription: Subscription, permission?: Remi
   );
   await screen.findByRole('button', { name: 'Edit' });
   return { ...services, getStored: () => services.repository.data?.subscriptions[0] };
-}
-
-/** Waits until the button is enabled, presses it, and lets its write finish. */
-export async function pressEnabledButton(name: string | RegExp) {
-  await fireEvent.press(
-    await screen.findByRole('button', { name, disabled: false }, { timeout: 10_000 }),
-  );
-  await flushAsyncWork();
 }

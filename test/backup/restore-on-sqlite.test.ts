@@ -2,10 +2,7 @@ import fc from 'fast-check';
 
 import type { Backup } from '@/domain/backup/backup';
 import { createMergeChanges, createRestoredData } from '@/domain/backup/backup-restoration';
-import type { UserData } from '@/domain/user-data';
-import { createSqliteRepository } from '@/services/storage/sqlite-repository';
-import { createDataStore, type DataStore } from '@/stores/data.store';
-import { FakeClock } from '@dev/stand-ins/fake-clock';
+import type { DataStore } from '@/stores/data.store';
 import { userDataArbitrary } from '@test/builders/arbitraries';
 import {
   BACKUP_CREATED_AT,
@@ -13,8 +10,9 @@ import {
   buildCategory,
   buildUserData,
 } from '@test/builders/backup-builder';
-import { buildSubscription, TODAY } from '@test/builders/subscription-builder';
+import { buildSubscription } from '@test/builders/subscription-builder';
 import { NodeDatabase } from '@test/storage/node-database';
+import { getUserData, loadStore } from '@test/storage/sqlite-store';
 
 let database: NodeDatabase;
 
@@ -23,22 +21,6 @@ beforeEach(() => {
 });
 
 afterEach(() => database.dispose());
-
-/** Opens a new connection, as a start of the app does. */
-async function loadStore(): Promise<DataStore> {
-  const store = createDataStore({
-    repository: createSqliteRepository(database),
-    clock: new FakeClock(new Date(`${TODAY}T08:00:00Z`), 'UTC'),
-    regionCurrency: 'EUR',
-  });
-  await store.getState().load();
-  return store;
-}
-
-function getUserData(store: DataStore): UserData {
-  const { subscriptions, categories, settings } = store.getState();
-  return { subscriptions, categories, settings };
-}
 
 function replaceWithBackup(store: DataStore, backup: Backup): Promise<unknown> {
   const { replaceAll, settings } = store.getState();
@@ -54,7 +36,7 @@ function mergeWithBackup(store: DataStore, backup: Backup): Promise<unknown> {
 it('returns identical data after a backup, an erase and a restore', () =>
   fc.assert(
     fc.asyncProperty(userDataArbitrary, async (data) => {
-      const store = await loadStore();
+      const store = await loadStore(database);
       await store.getState().replaceAll(data);
       const backup = await buildBackup(getUserData(store));
       await store.getState().replaceAll();
@@ -65,7 +47,7 @@ it('returns identical data after a backup, an erase and a restore', () =>
         backupSuggestionDismissedAt: null,
         lastBackupAt: BACKUP_CREATED_AT,
       };
-      expect(getUserData(await loadStore())).toEqual({
+      expect(getUserData(await loadStore(database))).toEqual({
         ...data,
         settings: { ...data.settings, ...phoneSettings },
       });
@@ -88,7 +70,7 @@ it.each([
     ],
   });
 
-  let store = await loadStore();
+  let store = await loadStore(database);
   await store.getState().replaceAll(earlierData);
   const statementCount = await database.countStatements(() => restoreBackup(store, backup));
   await store.getState().replaceAll(earlierData);
@@ -98,7 +80,7 @@ it.each([
     database.failStatement(statementIndex);
     await expect(restoreBackup(store, backup)).rejects.toMatchObject({ code: 'failed' });
     expect(getUserData(store)).toEqual(earlierData);
-    store = await loadStore();
+    store = await loadStore(database);
     expect(getUserData(store)).toEqual(earlierData);
   }
 });

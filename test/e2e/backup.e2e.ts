@@ -5,7 +5,7 @@ import type { Page } from 'playwright-core';
 import { buildBackupText } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
-import { downloadText, openBackupScreen, pickBackupFile } from '../../scripts/backup-actions';
+import { downloadText, openBackupScreen, pickFile } from '../../scripts/file-actions';
 import { openTab, pressButton } from '../../scripts/page-actions';
 import { expectVisible, testPreview } from './preview-test';
 
@@ -34,7 +34,7 @@ testPreview(
 
     await openBackupScreen(page);
     await pressButton(page, /^Restore from a backup/);
-    await pickBackupFile(page, backupText);
+    await pickFile(page, backupText);
     await pressButton(page, 'Restore backup');
     await pressButton(page, 'Go to Dashboard');
     await page.reload();
@@ -46,7 +46,7 @@ testPreview(
 testPreview('a backup replaces a corrupt database', { database: 'corrupt' }, async (page) => {
   const subscriptions = [buildSubscription({ name: 'Gym' })];
   await pressButton(page, 'Restore from a backup');
-  await pickBackupFile(page, await buildBackupText({ subscriptions }));
+  await pickFile(page, await buildBackupText({ subscriptions }));
   await pressButton(page, 'Replace my data');
   await pressButton(page, 'Replace');
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { openImportScreen, pickImportFile } from '../../scripts/import-actions';
+import { openImportScreen, pickFile } from '../../scripts/file-actions';
 import { pressButton } from '../../scripts/page-actions';
 import { expectVisible, testPreview } from './preview-test';
 
@@ -15,7 +15,7 @@ Total;$130,00;;`;
 
 testPreview('imports a spreadsheet after its questions', { now: NOW }, async (page) => {
   await pressButton(page, 'Import a list');
-  await pickImportFile(page, LIST);
+  await pickFile(page, LIST);
   await page.getByRole('radio', { name: 'CAD' }).click();
   await page.getByRole('radio', { name: '1 Feb 2027' }).click();
   await expectVisible(page.getByText('Row 5: Parking'));
@@ -33,7 +33,7 @@ testPreview('imports a spreadsheet after its questions', { now: NOW }, async (pa
 testPreview('mounts a bounded number of preview rows', { now: NOW }, async (page) => {
   const rows = Array.from({ length: 5000 }, (_, index) => `Plan ${index},€1,monthly,2027-02-01`);
   await openImportScreen(page);
-  await pickImportFile(page, ['Name,Price,Cycle,Due', ...rows].join('\n'));
+  await pickFile(page, ['Name,Price,Cycle,Due', ...rows].join('\n'));
   await expectVisible(page.getByText('Plan 0', { exact: true }));
 
   assert.ok((await page.getByText(/^Plan \d+$/).count()) < 50);

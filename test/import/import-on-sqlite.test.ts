@@ -1,12 +1,8 @@
 import { createImportChanges } from '@/domain/import/import-changes';
-import type { UserData } from '@/domain/user-data';
-import { createSqliteRepository } from '@/services/storage/sqlite-repository';
-import { createDataStore, type DataStore } from '@/stores/data.store';
-import { FakeClock } from '@dev/stand-ins/fake-clock';
-import { buildUserData } from '@test/builders/backup-builder';
+import type { DataStore } from '@/stores/data.store';
 import { LIST_HEADER, parseLines } from '@test/builders/import-builder';
-import { buildSubscription, TODAY } from '@test/builders/subscription-builder';
 import { NodeDatabase } from '@test/storage/node-database';
+import { getUserData, loadStore } from '@test/storage/sqlite-store';
 
 /** More than one batch of rows, with new categories and payments. */
 const { subscriptions: RECORDS } = parseLines([
@@ -25,22 +21,6 @@ beforeEach(() => {
 
 afterEach(() => database.dispose());
 
-/** Opens a new connection, as a start of the app does. */
-async function loadStore(): Promise<DataStore> {
-  const store = createDataStore({
-    repository: createSqliteRepository(database),
-    clock: new FakeClock(new Date(`${TODAY}T08:00:00Z`), 'UTC'),
-    regionCurrency: 'EUR',
-  });
-  await store.getState().load();
-  return store;
-}
-
-function getUserData(store: DataStore): UserData {
-  const { subscriptions, categories, settings } = store.getState();
-  return { subscriptions, categories, settings };
-}
-
 function importRecords(store: DataStore): Promise<boolean> {
   return store.getState().commit((data, context) =>
     createImportChanges(RECORDS, data, context, {
@@ -51,18 +31,18 @@ function importRecords(store: DataStore): Promise<boolean> {
 }
 
 it('reads the imported records back after a restart', async () => {
-  const store = await loadStore();
+  const store = await loadStore(database);
   await importRecords(store);
 
   expect(store.getState().subscriptions).toHaveLength(250);
-  expect(getUserData(await loadStore())).toEqual(getUserData(store));
+  expect(getUserData(await loadStore(database))).toEqual(getUserData(store));
 });
 
 it('keeps the earlier data when any statement of an import fails', async () => {
   const earlierData = buildUserData({
     subscriptions: [buildSubscription({ categoryId: 'music' })],
   });
-  let store = await loadStore();
+  let store = await loadStore(database);
   await store.getState().replaceAll(earlierData);
   const statementCount = await database.countStatements(() => importRecords(store));
   await store.getState().replaceAll(earlierData);
@@ -72,7 +52,7 @@ it('keeps the earlier data when any statement of an import fails', async () => {
     database.failStatement(statementIndex);
     await expect(importRecords(store)).rejects.toMatchObject({ code: 'failed' });
     expect(getUserData(store)).toEqual(earlierData);
-    store = await loadStore();
+    store = await loadStore(database);
     expect(getUserData(store)).toEqual(earlierData);
   }
 });

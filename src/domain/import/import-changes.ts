@@ -1,6 +1,6 @@
 import { isSameCycle } from '@/domain/billing-cycle';
 import { findServiceById, findServiceByName } from '@/domain/catalog/service-catalog';
-import { CATEGORY_COLORS, getCategoryNameKey, type Category } from '@/domain/category';
+import { getCategoryNameKey, getSuggestedColor, type Category } from '@/domain/category';
 import { addMonths, getDayOfMonth, type IsoDate, type IsoInstant } from '@/domain/iso-date';
 import { getNextBillingDate } from '@/domain/key-date';
 import {
@@ -122,7 +122,7 @@ export function createImportChanges(
     let id = categoryIdsByKey.get(key);
     if (id === undefined) {
       id = context.createId();
-      const color = CATEGORY_COLORS[categoryIdsByKey.size % CATEGORY_COLORS.length] as string;
+      const color = getSuggestedColor(categoryIdsByKey.size);
       savedCategories.push({ id, name, color, builtIn: false });
       categoryIdsByKey.set(key, id);
     }

@@ -7,7 +7,7 @@ import { getZonedInstant, type ZonedDateTime } from '../time-zone';
 
 type ReminderTiming = Pick<Subscription, 'reminderOffsets' | 'reminderTime'>;
 
-export interface ReminderFix extends ReminderTiming {
+interface ReminderFix extends ReminderTiming {
   /** The offset and the local time of the reminder that the new values give. */
   offset: number;
   reminder: ZonedDateTime;

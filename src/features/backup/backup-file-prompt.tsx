@@ -6,7 +6,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 
 import { getInvalidValueMessage } from './invalid-value-message';
-import { StatusPage } from './status-page';
+import { StatusPage } from '@/shared/ui/status-page';
 import type { RestoreError } from './use-restore';
 
 interface BackupFilePromptProps {

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { useTheme } from '@/shared/theme/use-theme';
 import { ProgressBar } from '@/shared/ui/progress-bar';
 
-import { StatusPage } from './status-page';
+import { StatusPage } from '@/shared/ui/status-page';
 
 interface RestoreProgressProps {
   title: string;

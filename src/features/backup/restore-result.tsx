@@ -6,7 +6,7 @@ import { Button } from '@/shared/ui/button';
 import { ListGroup } from '@/shared/ui/list-group';
 
 import { CountRow } from './count-row';
-import { StatusPage } from './status-page';
+import { StatusPage } from '@/shared/ui/status-page';
 import type { RestoreOutcome } from './use-restore';
 
 interface RestoreResultProps {

@@ -14,7 +14,7 @@ import { useLabels } from '@/shared/i18n/use-labels';
 import { playHaptic } from '@/shared/theme/haptics';
 import { useAppContext } from '@/stores/app-context';
 
-import { yieldToUi } from './yield-to-ui';
+import { yieldToUi } from '@/features/yield-to-ui';
 
 export type RestoreMode = 'merge' | 'replace';
 export type RestoreError = BackupError | { code: PickErrorCode };

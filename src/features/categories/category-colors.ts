@@ -33,8 +33,3 @@ export function listSwatches(storedColor: string): readonly Swatch[] {
     ? NAMED_COLORS
     : [...NAMED_COLORS, { name: 'custom', color: storedColor }];
 }
-
-/** Cycles through the palette, so that consecutive new categories differ. */
-export function getSuggestedColor(categoryCount: number): string {
-  return CATEGORY_COLORS[categoryCount % CATEGORY_COLORS.length] ?? NAMED_COLORS[0].color;
-}

@@ -8,7 +8,7 @@ import {
   type ImportResult,
 } from '@/domain/import/import-types';
 import type { Subscription } from '@/domain/subscription';
-import { yieldToUi } from '@/features/backup/yield-to-ui';
+import { yieldToUi } from '@/features/yield-to-ui';
 import type { PickErrorCode } from '@/services/files/file-service';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useAppContext } from '@/stores/app-context';

@@ -1,8 +1,7 @@
 import { act, renderHook, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
-import { createTestServices, flushAsyncWork } from '@test/app/render-app';
-import { pressEnabledButton } from '@test/app/render-detail';
+import { createTestServices } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { Subscription } from '@/domain/subscription';
@@ -12,6 +11,7 @@ import { AppContext } from '@/stores/app-context';
 import { createAppContext } from '@/stores/app-lifecycle';
 
 import { useRenewalActions } from './use-renewal-actions';
+import { flushAsyncWork, pressButton } from '@test/app/controls';
 
 const subscription = buildSubscription();
 
@@ -68,7 +68,7 @@ describe('useRenewalActions', () => {
     const { runAction, getState } = await renderActions(subscriptions);
     await runAction(({ catchUp }) => catchUp(subscriptions));
 
-    await pressEnabledButton('Undo');
+    await pressButton('Undo');
 
     expect(getState().subscriptions).toEqual(subscriptions);
   });
@@ -78,7 +78,7 @@ describe('useRenewalActions', () => {
     await runAction(({ runPrimaryAction }) => runPrimaryAction(subscription, 'renew'));
     await saveRecord({ ...subscription, name: 'Renamed' });
 
-    await pressEnabledButton('Undo');
+    await pressButton('Undo');
 
     expect(getState().subscriptions).toMatchObject([{ name: 'Renamed' }]);
     expect(screen.getByRole('alert')).toHaveTextContent(/^Could not undo/);
@@ -89,7 +89,7 @@ describe('useRenewalActions', () => {
     await runAction(({ runPrimaryAction }) => runPrimaryAction(subscription, 'renew'));
     await act(() => getState().replaceAll());
 
-    await pressEnabledButton('Undo');
+    await pressButton('Undo');
 
     expect(getState().subscriptions).toEqual([]);
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { createCsvExport } from '@/domain/export/csv-export';
-import { yieldToUi } from '@/features/backup/yield-to-ui';
+import { yieldToUi } from '@/features/yield-to-ui';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { useTheme } from '@/shared/theme/use-theme';

@@ -1,14 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushAsyncWork, renderApp } from '@test/app/render-app';
+import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import { StorageError } from '@/services/storage/storage-error';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
-}
+import { pressButton } from '@test/app/controls';
 
 /** The monthly total is EUR 10.00. */
 async function openBudget(monthlyBudgets: Record<string, number> = {}) {

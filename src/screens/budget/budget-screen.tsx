@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +17,9 @@ import { FormLayout } from '@/widgets/form-layout';
 
 import { BudgetAmountCard } from './budget-amount-card';
 import { useSaveBudget } from './use-save-budget';
+import type { ScreenProps } from '@/screens/screen-props';
 
-type BudgetScreenProps = StaticScreenProps<ReactNavigation.RootParamList['Budget']>;
-
-export function BudgetScreen({ route }: BudgetScreenProps): ReactElement {
+export function BudgetScreen({ route }: ScreenProps<'Budget'>): ReactElement {
   const { currency } = route.params;
   const { t } = useTranslation(['spending', 'common']);
   const { formatPriceInput, groupingSeparator } = useFormatters();

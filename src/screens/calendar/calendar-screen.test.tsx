@@ -1,13 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription, TODAY } from '@test/builders/subscription-builder';
 
 import type { Subscription } from '@/domain/subscription';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(screen.getByRole('button', { name }));
-}
+import { pressButton } from '@test/app/controls';
 
 async function openCalendar(subscriptions: Subscription[]): Promise<void> {
   await renderApp({ subscriptions });

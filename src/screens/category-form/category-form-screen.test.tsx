@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/app/render-app';
-import { openSettings, pressByRole } from '@test/app/settings-actions';
+import { openSettings } from '@test/app/settings-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
+import { pressButton, pressControl } from '@test/app/controls';
 
 const MUSIC = { id: 'music', name: null, color: '#22C55E', builtIn: true };
 
@@ -18,14 +19,14 @@ async function openCategoryForm(buttonName: string | RegExp) {
 
 async function saveName(name: string) {
   await fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await pressByRole('button', 'Save');
+  await pressButton('Save');
 }
 
 describe('CategoryFormScreen', () => {
   it('adds a category', async () => {
     const repository = await openCategoryForm('Add category');
 
-    await pressByRole('radio', 'Blue');
+    await pressControl('radio', 'Blue');
     await saveName(' Home ');
 
     expect(repository.data?.categories[1]).toMatchObject({
@@ -56,8 +57,8 @@ describe('CategoryFormScreen', () => {
   it('keeps a null name when only the color of a built-in category changes', async () => {
     const repository = await openCategoryForm(/^Music,/);
 
-    await pressByRole('radio', 'Blue');
-    await pressByRole('button', 'Save');
+    await pressControl('radio', 'Blue');
+    await pressButton('Save');
 
     expect(repository.data?.categories).toEqual([{ ...MUSIC, color: '#3B82F6' }]);
   });
@@ -74,8 +75,8 @@ describe('CategoryFormScreen', () => {
   it('asks before discarding a change', async () => {
     await openCategoryForm(/^Music,/);
 
-    await pressByRole('radio', 'Blue');
-    await pressByRole('button', 'Back');
+    await pressControl('radio', 'Blue');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -83,7 +84,7 @@ describe('CategoryFormScreen', () => {
   it('says how many records a deletion uncategorizes', async () => {
     await openCategoryForm(/^Music,/);
 
-    await pressByRole('button', 'Delete category');
+    await pressButton('Delete category');
 
     expect(await screen.findByText(/^2 subscriptions will become Uncategorized/)).toBeOnTheScreen();
   });
@@ -91,8 +92,8 @@ describe('CategoryFormScreen', () => {
   it('uncategorizes the records of a deleted category', async () => {
     const repository = await openCategoryForm(/^Music,/);
 
-    await pressByRole('button', 'Delete category');
-    await pressByRole('button', 'Delete');
+    await pressButton('Delete category');
+    await pressButton('Delete');
 
     expect(repository.data).toMatchObject({
       categories: [],

@@ -1,12 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_CATEGORY_NAME_LENGTH, type CategoryNameErrorCode } from '@/domain/category';
-import { getSuggestedColor, listSwatches } from '@/features/categories/category-colors';
+import {
+  getSuggestedColor,
+  MAX_CATEGORY_NAME_LENGTH,
+  type CategoryNameErrorCode,
+} from '@/domain/category';
+import { listSwatches } from '@/features/categories/category-colors';
 import { createCategorySchema, type CategoryValues } from '@/features/categories/category-schema';
 import { DeleteCategoryButton } from '@/features/categories/delete-category-button';
 import { useSaveCategory } from '@/features/categories/use-save-category';
@@ -23,10 +27,9 @@ import { useCategory, useData } from '@/stores/app-context';
 import { FormLayout } from '@/widgets/form-layout';
 
 import { ColorPicker } from './color-picker';
+import type { ScreenProps } from '@/screens/screen-props';
 
-type CategoryFormScreenProps = StaticScreenProps<ReactNavigation.RootParamList['CategoryForm']>;
-
-export function CategoryFormScreen({ route }: CategoryFormScreenProps): ReactElement {
+export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const navigation = useNavigation();
   const { getCategoryName } = useLabels();

@@ -7,7 +7,7 @@ import { canRenew } from '@/domain/status-transitions';
 import type { Subscription } from '@/domain/subscription';
 import { CancelSheet } from '@/features/cancel/cancel-sheet';
 import { useData } from '@/stores/app-context';
-import { RecordList } from '@/widgets/subscription-row/record-list';
+import { AnimatedRowList } from '@/widgets/subscription-row/animated-row-list';
 import { SubscriptionRow } from '@/widgets/subscription-row/subscription-row';
 
 import { CatchUpSheet } from './catch-up-sheet';
@@ -61,7 +61,7 @@ export function DashboardList(): ReactElement {
 
   return (
     <>
-      <RecordList
+      <AnimatedRowList
         data={items}
         renderItem={renderItem}
         keyExtractor={({ key }) => key}

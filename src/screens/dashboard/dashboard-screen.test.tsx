@@ -1,20 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestServices, flushAsyncWork, mountApp, renderApp } from '@test/app/render-app';
+import { createTestServices, mountApp, renderApp } from '@test/app/render-app';
 import { getRow, getRowActions, runRowAction } from '@test/app/row-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { Subscription } from '@/domain/subscription';
+import { pressButton } from '@test/app/controls';
 
 const OVERDUE = { name: 'Gym', nextRenewal: '2026-11-10' };
 
 function renderRecords(...records: Partial<Subscription>[]) {
   return renderApp({ subscriptions: records.map(buildSubscription) });
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-  await flushAsyncWork();
 }
 
 describe('without records', () => {

@@ -6,7 +6,7 @@ import { BackupSuggestion } from '@/features/backup/backup-suggestion';
 import { useData } from '@/stores/app-context';
 import { TotalsCard } from '@/widgets/totals-card/totals-card';
 
-import { ReminderBanner } from './reminder-banner';
+import { ReminderBanner } from '@/widgets/reminder-banner';
 
 /** Everything above the sections. */
 export function DashboardSummary(): ReactElement {

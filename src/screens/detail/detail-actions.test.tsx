@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { flushAsyncWork } from '@test/app/render-app';
-import { pressEnabledButton, renderDetail } from '@test/app/render-detail';
+import { renderDetail } from '@test/app/render-detail';
 import { buildSubscription } from '@test/builders/subscription-builder';
+import { flushAsyncWork, pressButton } from '@test/app/controls';
 
 describe('Mark renewed', () => {
   it('writes once when the write finishes between the taps of a double tap', async () => {
@@ -22,8 +22,8 @@ describe('Mark renewed', () => {
   it('renews again on a deliberate second press', async () => {
     const { getStored } = await renderDetail(buildSubscription({ nextRenewal: '2027-01-31' }));
 
-    await pressEnabledButton('Mark renewed');
-    await pressEnabledButton('Mark renewed');
+    await pressButton('Mark renewed');
+    await pressButton('Mark renewed');
 
     expect(getStored()?.nextRenewal).toBe('2027-03-31');
   });
@@ -32,7 +32,7 @@ describe('Mark renewed', () => {
     const { repository } = await renderDetail(buildSubscription());
     repository.writeErrorCode = 'full';
 
-    await pressEnabledButton('Mark renewed');
+    await pressButton('Mark renewed');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Could not save, free some space');
   });
@@ -42,7 +42,7 @@ describe('the other actions', () => {
   it('catches up a record that is several cycles behind', async () => {
     const { getStored } = await renderDetail(buildSubscription({ nextRenewal: '2026-10-20' }));
 
-    await pressEnabledButton('Catch up to Jan 20');
+    await pressButton('Catch up to Jan 20');
 
     expect(getStored()?.nextRenewal).toBe('2027-01-20');
   });
@@ -50,7 +50,7 @@ describe('the other actions', () => {
   it('converts a trial', async () => {
     const { getStored } = await renderDetail(buildSubscription({ trialEnd: '2027-01-13' }));
 
-    await pressEnabledButton('Trial converted');
+    await pressButton('Trial converted');
 
     expect(getStored()).toMatchObject({ status: 'active', nextRenewal: '2027-01-13' });
   });
@@ -60,7 +60,7 @@ describe('the other actions', () => {
       buildSubscription({ cycle: { kind: 'oneTime' }, nextRenewal: '2027-01-08' }),
     );
 
-    await pressEnabledButton('Mark as ended');
+    await pressButton('Mark as ended');
 
     expect(getStored()?.status).toBe('canceled');
   });
@@ -68,7 +68,7 @@ describe('the other actions', () => {
   it('shows the saved cancellation details before canceling', async () => {
     await renderDetail(buildSubscription({ cancelMethod: 'Website', cancelInfo: 'Account page' }));
 
-    await pressEnabledButton('Cancel');
+    await pressButton('Cancel');
 
     expect(await screen.findByText('Website: Account page')).toBeOnTheScreen();
   });
@@ -76,10 +76,10 @@ describe('the other actions', () => {
   it('restores a canceled record with Undo', async () => {
     const subscription = buildSubscription();
     const { getStored } = await renderDetail(subscription);
-    await pressEnabledButton('Cancel');
-    await pressEnabledButton('Mark canceled');
+    await pressButton('Cancel');
+    await pressButton('Mark canceled');
 
-    await pressEnabledButton('Undo');
+    await pressButton('Undo');
 
     expect(getStored()).toEqual(subscription);
   });
@@ -87,8 +87,8 @@ describe('the other actions', () => {
   it('reactivates on the picked date', async () => {
     const { getStored } = await renderDetail(buildSubscription({ status: 'canceled' }));
 
-    await pressEnabledButton('Reactivate');
-    await pressEnabledButton('One cycle from today');
+    await pressButton('Reactivate');
+    await pressButton('One cycle from today');
 
     expect(getStored()).toMatchObject({ status: 'active', nextRenewal: '2027-02-11' });
   });
@@ -96,7 +96,7 @@ describe('the other actions', () => {
 
 describe('Delete', () => {
   async function confirmDelete() {
-    await pressEnabledButton('Delete');
+    await pressButton('Delete');
     const sheet = await screen.findByLabelText('Delete Streamly?');
     await fireEvent.press(within(sheet).getByRole('button', { name: 'Delete' }));
     await flushAsyncWork();
@@ -120,13 +120,13 @@ describe('Delete', () => {
 
   it('leaves a screen underneath saying that the record is gone', async () => {
     const { scheduler } = await renderDetail(buildSubscription({ id: 'record' }));
-    await pressEnabledButton('Edit');
+    await pressButton('Edit');
     await act(() =>
       scheduler.simulateResponse({ action: 'open', subscriptionId: 'record', billingDate: null }),
     );
     await confirmDelete();
 
-    await pressEnabledButton('Go back');
+    await pressButton('Go back');
 
     expect(screen.getByRole('heading', { name: 'Subscription not found' })).toBeOnTheScreen();
   });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressEnabledButton, renderDetail } from '@test/app/render-detail';
+import { renderDetail } from '@test/app/render-detail';
 import { buildPriceChange } from '@test/builders/price-change-builder';
 import { buildContext, buildSubscription } from '@test/builders/subscription-builder';
 
 import { catchUpRenewals } from '@/domain/status-transitions';
+import { pressButton } from '@test/app/controls';
 
 const RISEN_PRICE = buildSubscription({
   priceMinor: 1299,
@@ -34,7 +35,7 @@ describe('the figures', () => {
   it('links to the system settings when notifications are off', async () => {
     const { openSystemSettings } = await renderDetail(buildSubscription(), 'denied');
 
-    await pressEnabledButton('Open settings');
+    await pressButton('Open settings');
 
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
@@ -57,7 +58,7 @@ describe('the price history', () => {
   it('removes a past entry at once', async () => {
     const { getStored } = await renderDetail(RISEN_PRICE);
 
-    await pressEnabledButton('Remove price EUR 9.99 from Mar 16, 2025');
+    await pressButton('Remove price EUR 9.99 from Mar 16, 2025');
 
     expect(getStored()?.priceHistory).toMatchObject([{ priceMinor: 1299 }]);
   });
@@ -65,7 +66,7 @@ describe('the price history', () => {
   it('names the price that returns before removing the current one', async () => {
     await renderDetail(RISEN_PRICE);
 
-    await pressEnabledButton('Remove price EUR 12.99 from Jul 16, 2026');
+    await pressButton('Remove price EUR 12.99 from Jul 16, 2026');
 
     expect(await screen.findByText(/will then be EUR 9\.99/)).toBeOnTheScreen();
   });
@@ -73,8 +74,8 @@ describe('the price history', () => {
   it('returns to the earlier price once that is confirmed', async () => {
     const { getStored } = await renderDetail(RISEN_PRICE);
 
-    await pressEnabledButton('Remove price EUR 12.99 from Jul 16, 2026');
-    await pressEnabledButton('Remove price');
+    await pressButton('Remove price EUR 12.99 from Jul 16, 2026');
+    await pressButton('Remove price');
 
     expect(getStored()?.priceMinor).toBe(999);
   });
@@ -93,7 +94,7 @@ describe('the payments', () => {
   it('lists all of them on their own screen', async () => {
     await renderDetail(PAID_FOR_FIVE_MONTHS);
 
-    await pressEnabledButton('See all payments');
+    await pressButton('See all payments');
 
     expect(screen.getAllByRole('button', { name: /^Remove payment/ })).toHaveLength(5);
   });
@@ -101,7 +102,7 @@ describe('the payments', () => {
   it('takes a removed payment out of the total', async () => {
     await renderDetail(PAID_FOR_FIVE_MONTHS);
 
-    await pressEnabledButton('Remove payment of EUR 10.00 on Dec 16, 2026');
+    await pressButton('Remove payment of EUR 10.00 on Dec 16, 2026');
 
     expect(screen.getByText('EUR 40.00')).toBeOnTheScreen();
   });

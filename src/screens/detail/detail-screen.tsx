@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -21,10 +21,9 @@ import { HeroCard } from './hero-card';
 import { PaymentsCard } from './payments-card';
 import { PriceHistoryCard } from './price-history-card';
 import { RemindersCard } from './reminders-card';
+import type { ScreenProps } from '@/screens/screen-props';
 
-type DetailScreenProps = StaticScreenProps<ReactNavigation.RootParamList['Detail']>;
-
-export function DetailScreen({ route }: DetailScreenProps): ReactElement {
+export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement {
   const { subscriptionId, showsCancelSheet = false } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();

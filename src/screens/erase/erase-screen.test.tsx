@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/app/render-app';
-import { openSettings, pressByRole } from '@test/app/settings-actions';
+import { openSettings } from '@test/app/settings-actions';
 import { buildCategory } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import { createBuiltInCategories } from '@/domain/category';
 import { createDefaultSettings } from '@/domain/settings';
+import { pressButton, pressControl } from '@test/app/controls';
 
 const EXPORT_FILE = { name: 'list.csv', mimeType: 'text/csv', text: 'Streamly' } as const;
 
@@ -18,7 +19,7 @@ function renderWithRecord() {
 async function eraseEverything(confirmationText = 'ERASE') {
   await openSettings('Erase all data');
   await fireEvent.changeText(screen.getByLabelText('Type ERASE to confirm'), confirmationText);
-  await pressByRole('button', 'Erase everything');
+  await pressButton('Erase everything');
 }
 
 describe('EraseScreen', () => {
@@ -56,8 +57,8 @@ describe('EraseScreen', () => {
 
   it('resets the stored list preferences', async () => {
     await renderWithRecord();
-    await pressByRole('tab', 'Subscriptions');
-    await pressByRole('radio', /^Trials/);
+    await pressControl('tab', 'Subscriptions');
+    await pressControl('radio', /^Trials/);
 
     await eraseEverything();
 
@@ -66,7 +67,7 @@ describe('EraseScreen', () => {
 
   it('clears the search text', async () => {
     await renderWithRecord();
-    await pressByRole('tab', 'Subscriptions');
+    await pressControl('tab', 'Subscriptions');
     await fireEvent.changeText(screen.getByRole('searchbox'), 'stream');
 
     await eraseEverything();
@@ -85,9 +86,9 @@ describe('EraseScreen', () => {
 
   it('removes a pending Undo', async () => {
     await renderWithRecord();
-    await pressByRole('button', /^Streamly,/);
-    await pressByRole('button', 'Mark renewed');
-    await pressByRole('button', 'Back');
+    await pressButton(/^Streamly,/);
+    await pressButton('Mark renewed');
+    await pressButton('Back');
     await screen.findByRole('button', { name: 'Undo' });
 
     await eraseEverything();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_IMPORT_MEGABYTE_COUNT, MAX_IMPORT_RECORD_COUNT } from '@/domain/import/import-types';
-import { StatusPage } from '@/features/backup/status-page';
+import { StatusPage } from '@/shared/ui/status-page';
 import type { ImportError } from '@/features/import/use-import-file';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Button } from '@/shared/ui/button';

@@ -1,24 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Subscription } from '@/domain/subscription';
-import { flushAsyncWork, renderApp } from '@test/app/render-app';
+import { renderApp } from '@test/app/render-app';
 import { LIST_HEADER } from '@test/builders/import-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
+import { pressButton, pressControl } from '@test/app/controls';
 
 const GYM_ROW = 'Gym,€10,monthly,2027-02-01';
 const UNDATED_ROW = 'Mail,€2,yearly,';
 
-async function press(role: 'button' | 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await flushAsyncWork();
-}
-
 async function pickLines(lines: string[], subscriptions: Subscription[] = []) {
   const { files, repository } = await renderApp({ subscriptions });
   files.pickedContent = lines.join('\n');
-  await press('tab', 'Settings');
-  await press('button', /^Import a list/);
-  await press('button', 'Choose a file');
+  await pressControl('tab', 'Settings');
+  await pressButton(/^Import a list/);
+  await pressButton('Choose a file');
   await screen.findByRole('button', { name: 'Choose another file' });
   return { repository, loadRecords: async () => (await repository.load())?.subscriptions };
 }
@@ -31,7 +27,7 @@ it('says how to fix a file that it cannot read', async () => {
 
 it('leads from a Foredue backup to Restore', async () => {
   await pickLines(['{"format": "foredue-backup"}']);
-  await press('button', 'Go to Restore');
+  await pressButton('Go to Restore');
 
   expect(await screen.findByRole('heading', { name: 'Choose your backup' })).toBeOnTheScreen();
 });
@@ -45,36 +41,36 @@ it('names a rejected row and its cause', async () => {
 
 it('imports only after its question is answered', async () => {
   const { loadRecords } = await pickLines([LIST_HEADER, 'Gym,€10,monthly,03/04/2027']);
-  await press('button', 'Answer 1 question');
+  await pressButton('Answer 1 question');
   expect(await loadRecords()).toEqual([]);
 
-  await press('radio', 'Apr 3, 2027');
-  await press('button', 'Import 1 subscription');
+  await pressControl('radio', 'Apr 3, 2027');
+  await pressButton('Import 1 subscription');
 
   expect(await loadRecords()).toMatchObject([{ name: 'Gym', nextRenewal: '2027-04-03' }]);
 });
 
 it('asks for the date of one row', async () => {
   await pickLines([LIST_HEADER, UNDATED_ROW]);
-  await press('button', 'Mail, EUR 2.00, Yearly, Pick a date');
-  await press('button', /January 20/);
+  await pressButton('Mail, EUR 2.00, Yearly, Pick a date');
+  await pressButton(/January 20/);
 
   expect(await screen.findByRole('button', { name: /Renews Jan 20, 2027$/ })).toBeOnTheScreen();
 });
 
 it('opens the first missing date from the footer', async () => {
   await pickLines([LIST_HEADER, GYM_ROW, UNDATED_ROW]);
-  await press('button', 'Set 1 missing date');
+  await pressButton('Set 1 missing date');
 
   expect(await screen.findByRole('heading', { name: 'Mail' })).toBeOnTheScreen();
 });
 
 it('sets one date for every row that has none', async () => {
   const { loadRecords } = await pickLines([LIST_HEADER, UNDATED_ROW, 'VPN,€3,monthly,']);
-  await press('button', 'Set all');
-  await press('button', /^Pick one date/);
-  await press('button', /January 20/);
-  await press('button', 'Import 2 subscriptions');
+  await pressButton('Set all');
+  await pressButton(/^Pick one date/);
+  await pressButton(/January 20/);
+  await pressButton('Import 2 subscriptions');
 
   const expectedRecord = { nextRenewal: '2027-01-20' };
   expect(await loadRecords()).toMatchObject([expectedRecord, expectedRecord]);
@@ -84,15 +80,15 @@ it('skips a likely duplicate until it is selected', async () => {
   await pickLines([LIST_HEADER, GYM_ROW], [buildSubscription({ name: 'gym' })]);
   expect(screen.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
 
-  await press('checkbox', /Already in your list$/);
+  await pressControl('checkbox', /Already in your list$/);
 
   expect(screen.getByRole('button', { name: 'Import 1 subscription' })).toBeEnabled();
 });
 
 it('reads a column that the user assigns', async () => {
   await pickLines(['Name,Damage,Cycle,Due', GYM_ROW]);
-  await press('button', /^Damage/);
-  await press('radio', 'Price');
+  await pressButton(/^Damage/);
+  await pressControl('radio', 'Price');
 
   expect(await screen.findByRole('button', { name: 'Import 1 subscription' })).toBeEnabled();
 });
@@ -111,21 +107,21 @@ it('writes once on a double tap', async () => {
 
 it('keeps the answers after a failed write', async () => {
   const { repository, loadRecords } = await pickLines([LIST_HEADER, 'Gym,$10,monthly,2027-02-01']);
-  await press('radio', 'CAD');
+  await pressControl('radio', 'CAD');
   repository.writeErrorCode = 'full';
-  await press('button', 'Import 1 subscription');
+  await pressButton('Import 1 subscription');
   expect(await screen.findByText('Could not save, free some space')).toBeOnTheScreen();
 
   repository.writeErrorCode = null;
-  await press('button', 'Import 1 subscription');
+  await pressButton('Import 1 subscription');
 
   expect(await loadRecords()).toMatchObject([{ currency: 'CAD' }]);
 });
 
 it('asks before leaving with answers given', async () => {
   await pickLines([LIST_HEADER, 'Gym,$10,monthly,2027-02-01']);
-  await press('radio', 'CAD');
-  await press('button', 'Back');
+  await pressControl('radio', 'CAD');
+  await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });

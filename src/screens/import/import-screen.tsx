@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { StatusPage } from '@/features/backup/status-page';
+import { StatusPage } from '@/shared/ui/status-page';
 import { useImportFile } from '@/features/import/use-import-file';
 import { useTheme } from '@/shared/theme/use-theme';
 import { Button } from '@/shared/ui/button';

@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,10 +11,9 @@ import { useData } from '@/stores/app-context';
 import { InsightRow } from '@/widgets/insight/insight-row';
 import { INSIGHT_STYLES, InsightSummary } from '@/widgets/insight/insight-summary';
 import { RecordList } from '@/widgets/record-list/record-list';
+import type { ScreenProps } from '@/screens/screen-props';
 
-type InsightScreenProps = StaticScreenProps<ReactNavigation.RootParamList['Insight']>;
-
-export function InsightScreen({ route }: InsightScreenProps): ReactElement {
+export function InsightScreen({ route }: ScreenProps<'Insight'>): ReactElement {
   const { kind, currency } = route.params;
   const { t } = useTranslation('spending');
   const navigation = useNavigation();

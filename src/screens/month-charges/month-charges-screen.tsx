@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,10 +18,9 @@ import { BillingEventRow } from '@/widgets/billing-event-row/billing-event-row';
 import { RecordList } from '@/widgets/record-list/record-list';
 
 import { MonthSummary } from './month-summary';
+import type { ScreenProps } from '@/screens/screen-props';
 
-type MonthChargesScreenProps = StaticScreenProps<ReactNavigation.RootParamList['MonthCharges']>;
-
-export function MonthChargesScreen({ route }: MonthChargesScreenProps): ReactElement {
+export function MonthChargesScreen({ route }: ScreenProps<'MonthCharges'>): ReactElement {
   const { currency } = route.params;
   const { t } = useTranslation('spending');
   const { compareNames } = useFormatters();

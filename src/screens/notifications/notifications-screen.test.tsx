@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices, mountApp, renderApp } from '@test/app/render-app';
-import { openSettings, pressByRole } from '@test/app/settings-actions';
+import { openSettings } from '@test/app/settings-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
+import { pressButton, pressControl } from '@test/app/controls';
 
 const NOTIFICATIONS = /^Notifications,/;
 
@@ -35,7 +36,7 @@ describe('NotificationsScreen', () => {
     await openSettings('Notifications, Needs attention');
     services.scheduler.isFailing = false;
 
-    await pressByRole('button', 'Retry');
+    await pressButton('Retry');
 
     expect(
       screen.getByRole('button', { name: 'Upcoming reminders, 2 scheduled' }),
@@ -62,7 +63,7 @@ describe('NotificationsScreen', () => {
     const { scheduler } = await renderApp({ subscriptions: [buildSubscription()] });
     await openSettings(NOTIFICATIONS);
 
-    await pressByRole('switch', /^Hide names and amounts/);
+    await pressControl('switch', /^Hide names and amounts/);
 
     expect(scheduler.pending[0]?.title).toBe('A subscription renews in 3 days');
   });

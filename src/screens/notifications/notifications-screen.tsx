@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 
 import { useWrite } from '@/features/use-write';
-import { ReminderBanner } from '@/screens/dashboard/reminder-banner';
+import { ReminderBanner } from '@/widgets/reminder-banner';
 import { AppText } from '@/shared/ui/app-text';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow, ListSwitchRow } from '@/shared/ui/list-row';

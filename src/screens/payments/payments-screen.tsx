@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,14 +17,13 @@ import { useSubscription } from '@/stores/app-context';
 import { PaidSoFar } from '@/widgets/paid-so-far';
 import { PaymentRow } from '@/widgets/payment-row';
 import { RecordNotFound } from '@/widgets/record-not-found';
-
-type PaymentsScreenProps = StaticScreenProps<ReactNavigation.RootParamList['Payments']>;
+import type { ScreenProps } from '@/screens/screen-props';
 
 interface PaymentListProps {
   subscription: Subscription;
 }
 
-export function PaymentsScreen({ route }: PaymentsScreenProps): ReactElement {
+export function PaymentsScreen({ route }: ScreenProps<'Payments'>): ReactElement {
   const { t } = useTranslation('detail');
   const navigation = useNavigation();
   const subscription = useSubscription(route.params.subscriptionId);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatusPage } from '@/features/backup/status-page';
+import { StatusPage } from '@/shared/ui/status-page';
 import { useWrite } from '@/features/use-write';
 import type { StorageErrorCode } from '@/services/storage/storage-error';
 import { Button } from '@/shared/ui/button';

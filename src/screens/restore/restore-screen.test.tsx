@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Subscription } from '@/domain/subscription';
-import { openBackupScreen, pickBackupFile, pressButton } from '@test/app/backup-actions';
-import { flushAsyncWork, renderApp } from '@test/app/render-app';
+import { openBackupScreen, pickBackupFile } from '@test/app/backup-actions';
+import { renderApp } from '@test/app/render-app';
 import { buildBackupText } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
+import { flushAsyncWork, pressButton } from '@test/app/controls';
 
 const gym = buildSubscription({ name: 'Gym' });
 const radio = buildSubscription({ name: 'Radio' });

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/app/render-app';
-import { openSettings, pressByRole } from '@test/app/settings-actions';
+import { openSettings } from '@test/app/settings-actions';
+import { pressButton, pressControl } from '@test/app/controls';
 
 describe('SettingsScreen', () => {
   it('shows the permission that the system reports', async () => {
@@ -15,8 +16,8 @@ describe('SettingsScreen', () => {
     const { repository } = await renderApp();
     await openSettings(/^Remind me,/);
 
-    await pressByRole('checkbox', '7 days before');
-    await pressByRole('button', 'Save');
+    await pressControl('checkbox', '7 days before');
+    await pressButton('Save');
 
     expect(repository.data?.settings.defaultOffsets).toEqual([7, 3, 1]);
   });
@@ -34,7 +35,7 @@ describe('SettingsScreen', () => {
     await openSettings('Default currency, EUR');
 
     await fireEvent.changeText(await screen.findByRole('searchbox', { name: 'Search' }), 'yen');
-    await pressByRole('radio', /^JPY,/);
+    await pressControl('radio', /^JPY,/);
 
     expect(repository.data?.settings).toMatchObject({
       defaultCurrency: 'JPY',
@@ -46,7 +47,7 @@ describe('SettingsScreen', () => {
     const { repository } = await renderApp();
     await openSettings('Appearance, System');
 
-    await pressByRole('radio', 'Dark');
+    await pressControl('radio', 'Dark');
 
     expect(repository.data?.settings.appearance).toBe('dark');
   });
@@ -55,7 +56,7 @@ describe('SettingsScreen', () => {
     const { repository } = await renderApp();
     await openSettings('Language, System');
 
-    await pressByRole('radio', 'Русский');
+    await pressControl('radio', 'Русский');
 
     expect(repository.data?.settings.language).toBe('ru');
   });

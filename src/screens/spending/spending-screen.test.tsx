@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushAsyncWork, renderApp } from '@test/app/render-app';
+import { renderApp } from '@test/app/render-app';
 import { buildSubscription, editSubscription } from '@test/builders/subscription-builder';
 
 import * as forecast from '@/domain/spending/forecast';
 import type { Subscription } from '@/domain/subscription';
+import { flushAsyncWork } from '@test/app/controls';
 
 async function openSpending(...subscriptions: Subscription[]): Promise<void> {
   await renderApp({ subscriptions });

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushAsyncWork, renderApp } from '@test/app/render-app';
+import { renderApp } from '@test/app/render-app';
 
 import { AppText } from '@/shared/ui/app-text';
+import { flushAsyncWork } from '@test/app/controls';
 
 // Every field renders its label through `AppText`, so the calls show which fields rendered. Jest
 // runs without React Compiler, so no memoization hides a render.

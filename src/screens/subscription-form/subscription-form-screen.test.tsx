@@ -1,23 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { flushAsyncWork, renderApp } from '@test/app/render-app';
+import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { Subscription } from '@/domain/subscription';
 import type { Repository } from '@/services/storage/repository';
 import { StorageError } from '@/services/storage/storage-error';
-
-async function press(role: 'button' | 'radio' | 'checkbox' | 'switch', name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function enterText(label: string, text: string) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-}
+import { enterText, flushAsyncWork, pressButton, pressControl } from '@test/app/controls';
 
 async function saveForm() {
-  await press('button', 'Save');
+  await pressButton('Save');
   await flushAsyncWork();
 }
 
@@ -40,8 +33,8 @@ async function openFilledForm(options?: Parameters<typeof renderApp>[0]) {
 
 async function openEditForm(overrides: Partial<Subscription> = {}) {
   const services = await renderApp({ subscriptions: [buildSubscription(overrides)] });
-  await press('button', /^Streamly/);
-  await press('button', /^Edit/);
+  await pressButton(/^Streamly/);
+  await pressButton(/^Edit/);
   return services;
 }
 
@@ -49,7 +42,7 @@ describe('adding', () => {
   it('stores a record from a suggestion and a price', async () => {
     const { repository } = await openAddForm();
     await enterText('Name', 'spot');
-    await press('button', 'Spotify');
+    await pressButton('Spotify');
     await enterText('Price', '11,99');
     await saveForm();
 
@@ -60,9 +53,9 @@ describe('adding', () => {
 
   it('previews the cost of a custom cycle', async () => {
     await openFilledForm();
-    await press('radio', 'Custom');
+    await pressControl('radio', 'Custom');
     await enterText('Repeats every', '7');
-    await press('radio', 'Days');
+    await pressControl('radio', 'Days');
 
     expect(screen.getByText('EUR 43.45 a month · EUR 521.43 a year')).toBeOnTheScreen();
   });
@@ -75,8 +68,8 @@ describe('adding', () => {
 
   it('stores a trial from a quick choice', async () => {
     const { repository } = await openFilledForm();
-    await press('switch', 'Free trial');
-    await press('radio', 'In 14 days');
+    await pressControl('switch', 'Free trial');
+    await pressControl('radio', 'In 14 days');
     await saveForm();
 
     expect(await loadRecords(repository)).toMatchObject([
@@ -86,8 +79,8 @@ describe('adding', () => {
 
   it('replaces missed reminders in one tap', async () => {
     await openFilledForm({ settings: { defaultOffsets: [14] } });
-    await press('radio', 'Weekly');
-    await press('button', 'Remind me Mon, Jan 11 at 09:00');
+    await pressControl('radio', 'Weekly');
+    await pressButton('Remind me Mon, Jan 11 at 09:00');
 
     expect(screen.getByText('Next reminder: Mon, Jan 11, 09:00')).toBeOnTheScreen();
   });
@@ -115,7 +108,7 @@ describe('adding', () => {
 describe('errors', () => {
   it('shows all of them at once and stores nothing', async () => {
     const { repository } = await openAddForm();
-    await press('switch', 'Free trial');
+    await pressControl('switch', 'Free trial');
     await saveForm();
 
     expect(screen.getAllByRole('alert').map(({ children }) => children[0])).toEqual([
@@ -128,11 +121,11 @@ describe('errors', () => {
 
   it('clears one that a change to another field resolves', async () => {
     await openFilledForm();
-    await press('radio', 'One-time');
+    await pressControl('radio', 'One-time');
     await saveForm();
     expect(screen.getByText('Pick a date.')).toBeOnTheScreen();
 
-    await press('radio', 'Yearly');
+    await pressControl('radio', 'Yearly');
     await flushAsyncWork();
 
     expect(screen.queryByText('Pick a date.')).not.toBeOnTheScreen();
@@ -140,9 +133,9 @@ describe('errors', () => {
 
   it('opens the disclosure for one inside it', async () => {
     await openFilledForm();
-    await press('button', 'Notes and how to cancel');
+    await pressButton('Notes and how to cancel');
     await enterText('Notes', 'x'.repeat(5001));
-    await press('button', 'Notes and how to cancel');
+    await pressButton('Notes and how to cancel');
     await saveForm();
 
     expect(screen.getByText('This is too long. The limit is 5,000 characters.')).toBeOnTheScreen();
@@ -153,8 +146,8 @@ describe('editing', () => {
   it('stores a future price as upcoming', async () => {
     const { repository } = await openEditForm();
     await enterText('Price', '12.99');
-    await press('button', /^New price effective from/);
-    await press('button', 'Next renewal');
+    await pressButton(/^New price effective from/);
+    await pressButton('Next renewal');
     await saveForm();
 
     expect(await loadRecords(repository)).toMatchObject([
@@ -171,8 +164,8 @@ describe('editing', () => {
 
   it('stores a notice period and a share count', async () => {
     const { repository } = await openEditForm();
-    await press('button', 'Notes and how to cancel');
-    await press('radio', 'Notice period');
+    await pressButton('Notes and how to cancel');
+    await pressControl('radio', 'Notice period');
     await enterText('Notice before each renewal', '3');
     await enterText('Shared between', '4');
     await saveForm();
@@ -192,7 +185,7 @@ describe('editing', () => {
 describe('leaving', () => {
   it('closes an unchanged form at once', async () => {
     await openAddForm();
-    await press('button', 'Close');
+    await pressButton('Close');
 
     expect(screen.queryByText('New subscription')).not.toBeOnTheScreen();
   });
@@ -208,16 +201,16 @@ describe('leaving', () => {
 
   it('keeps a changed form on "Keep editing"', async () => {
     await openFilledForm();
-    await press('button', 'Close');
-    await press('button', 'Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Streamly');
   });
 
   it('closes a changed form on "Discard"', async () => {
     await openFilledForm();
-    await press('button', 'Close');
-    await press('button', 'Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
 
     expect(screen.queryByText('New subscription')).not.toBeOnTheScreen();
   });

@@ -1,16 +1,12 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useSubscription } from '@/stores/app-context';
 import { RecordNotFound } from '@/widgets/record-not-found';
 
 import { SubscriptionForm } from './subscription-form';
+import type { ScreenProps } from '@/screens/screen-props';
 
-type SubscriptionFormScreenProps = StaticScreenProps<
-  ReactNavigation.RootParamList['SubscriptionForm']
->;
-
-export function SubscriptionFormScreen({ route }: SubscriptionFormScreenProps): ReactElement {
+export function SubscriptionFormScreen({ route }: ScreenProps<'SubscriptionForm'>): ReactElement {
   const subscriptionId = route.params?.subscriptionId;
   const subscription = useSubscription(subscriptionId);
 

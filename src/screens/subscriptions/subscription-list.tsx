@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { Subscription } from '@/domain/subscription';
 import { CancelSheet } from '@/features/cancel/cancel-sheet';
-import { RecordList } from '@/widgets/subscription-row/record-list';
+import { AnimatedRowList } from '@/widgets/subscription-row/animated-row-list';
 import { SubscriptionRow } from '@/widgets/subscription-row/subscription-row';
 
 interface SubscriptionListProps {
@@ -20,7 +20,7 @@ export function SubscriptionList({
 
   return (
     <>
-      <RecordList
+      <AnimatedRowList
         data={subscriptions}
         renderItem={({ item }) => (
           <SubscriptionRow subscription={item} onCancel={setSubscriptionToCancel} />

@@ -6,6 +6,7 @@ import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { Subscription } from '@/domain/subscription';
 import { resetListPreferences, updateListPreferences } from '@/stores/list-preferences.store';
+import { pressButton } from '@test/app/controls';
 
 const RECORDS = [
   buildSubscription({ name: 'Streamly' }),
@@ -25,10 +26,6 @@ async function selectFilter(filter: string) {
 
 async function search(query: string) {
   await fireEvent.changeText(screen.getByRole('searchbox', { name: 'Search by name' }), query);
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(resetListPreferences);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/app/render-app';
-import { openSettings, pressByRole } from '@test/app/settings-actions';
+import { openSettings } from '@test/app/settings-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
+import { pressControl } from '@test/app/controls';
 
 function openUpcomingReminders() {
   return openSettings(/^Notifications,/, /^Upcoming reminders,/);
@@ -25,7 +26,7 @@ describe('UpcomingRemindersScreen', () => {
     await renderApp({ subscriptions: [buildSubscription()] });
     await openUpcomingReminders();
 
-    await pressByRole(
+    await pressControl(
       'button',
       'Streamly, Renews Jan 16, reminder on Wednesday, January 13 at 09:00',
     );

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReminderBanner } from '@/screens/dashboard/reminder-banner';
+import { ReminderBanner } from '@/widgets/reminder-banner';
 import { SIZES } from '@/shared/theme/tokens';
 import { Banner } from '@/shared/ui/banner';
 import { EmptyState } from '@/shared/ui/empty-state';

@@ -19,7 +19,7 @@ const DARK_PALETTE = {
   black: '#000000',
 };
 
-export type ColorName = keyof typeof DARK_PALETTE;
+type ColorName = keyof typeof DARK_PALETTE;
 export type Palette = Record<ColorName, string>;
 
 export const PALETTES: Record<ColorScheme, Palette> = {

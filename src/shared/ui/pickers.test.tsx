@@ -6,6 +6,7 @@ import { LocalizationProvider } from '@/shared/i18n/localization-provider';
 import { DateField } from './date-field';
 import { SelectField } from './select-field';
 import { UiProviders } from './ui-providers';
+import { pressButton, pressControl } from '@test/app/controls';
 
 async function renderField(field: ReactElement): Promise<void> {
   await render(
@@ -15,10 +16,6 @@ async function renderField(field: ReactElement): Promise<void> {
   );
 }
 
-async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe('SelectField', () => {
   const options = ['Music', 'École', 'C++ (books)'].map((label) => ({ value: label, label }));
 
@@ -26,7 +23,7 @@ describe('SelectField', () => {
     await renderField(
       <SelectField label="Category" options={options} value="Music" onChange={onChange} />,
     );
-    await pressControl('button', 'Category, Music');
+    await pressButton('Category, Music');
   }
 
   it('reports the pressed option', async () => {
@@ -70,16 +67,16 @@ describe('DateField', () => {
         onChange={onChange}
       />,
     );
-    await pressControl('button', 'Next renewal, Pick a date');
+    await pressButton('Next renewal, Pick a date');
   }
 
   it('reports a day of a later month and year', async () => {
     const onChange = jest.fn();
     await openPicker(onChange);
 
-    await pressControl('button', 'Next year');
-    await pressControl('button', 'Next month');
-    await pressControl('button', /February 29, 2028/);
+    await pressButton('Next year');
+    await pressButton('Next month');
+    await pressButton(/February 29, 2028/);
 
     expect(onChange.mock.calls).toEqual([['2028-02-29']]);
   });
@@ -88,7 +85,7 @@ describe('DateField', () => {
     const onChange = jest.fn();
     await openPicker(onChange);
 
-    await pressControl('button', 'In a week');
+    await pressButton('In a week');
 
     expect(onChange.mock.calls).toEqual([['2027-01-18']]);
   });
@@ -96,7 +93,7 @@ describe('DateField', () => {
   it('closes after one press on a day', async () => {
     await openPicker();
 
-    await pressControl('button', /January 20/);
+    await pressButton(/January 20/);
 
     expect(screen.queryByRole('heading', { name: 'January 2027' })).toBeNull();
   });

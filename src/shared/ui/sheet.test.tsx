@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 
 import { LocalizationProvider } from '@/shared/i18n/localization-provider';
@@ -6,6 +6,7 @@ import { LocalizationProvider } from '@/shared/i18n/localization-provider';
 import { Button } from './button';
 import { ConfirmSheet } from './confirm-sheet';
 import { UiProviders } from './ui-providers';
+import { pressButton } from '@test/app/controls';
 
 function TwoStepConfirmation(): ReactElement {
   const [stepNumber, setStepNumber] = useState(0);
@@ -25,10 +26,6 @@ function TwoStepConfirmation(): ReactElement {
       ))}
     </>
   );
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(async () => {

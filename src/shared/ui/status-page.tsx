@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { Tone } from '@/shared/theme/tokens';
-import { EmptyState } from '@/shared/ui/empty-state';
-import type { IconName } from '@/shared/ui/icon';
-import { IconTile } from '@/shared/ui/icon-tile';
-import { useAnnouncement } from '@/shared/ui/use-announcement';
-import { useBottomPadding } from '@/shared/ui/use-bottom-padding';
+import { EmptyState } from './empty-state';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { useAnnouncement } from './use-announcement';
+import { useBottomPadding } from './use-bottom-padding';
 
 interface StatusPageProps {
   icon: IconName;

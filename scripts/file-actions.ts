@@ -16,9 +16,14 @@ export async function downloadText(page: Page, buttonName: string): Promise<stri
   return readFile(await (await download).path(), 'utf8');
 }
 
-export async function pickBackupFile(page: Page, text: string): Promise<void> {
+export async function openImportScreen(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Import a list/);
+}
+
+export async function pickFile(page: Page, content: string | Buffer): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, /^Choose (a|another) file$/);
-  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+  const file = { name: 'picked-file', mimeType: 'text/plain', buffer: Buffer.from(content) };
   await (await fileChooser).setFiles(file);
 }

@@ -10,7 +10,7 @@ import { useAppContext, useData } from '@/stores/app-context';
 import { AnimatedCell, CellAnimationContext } from './animated-cell';
 import { closeOpenRow } from './open-row';
 
-interface RecordListProps<Item> extends Pick<
+interface AnimatedRowListProps<Item> extends Pick<
   FlashListProps<Item>,
   | 'data'
   | 'renderItem'
@@ -42,10 +42,10 @@ function useHasRecentChange(): boolean {
 }
 
 /** A tab's virtualized list of `SubscriptionRow`s, which animate when the records change. */
-export function RecordList<Item>({
+export function AnimatedRowList<Item>({
   scrollResetKey,
   ...listProps
-}: RecordListProps<Item>): ReactElement {
+}: AnimatedRowListProps<Item>): ReactElement {
   const { dataStore } = useAppContext();
   const listRef = useRef<FlashListRef<Item>>(null);
   const hasRecentChange = useHasRecentChange();
