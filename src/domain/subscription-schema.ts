@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { getMaxPriceMinor, isCurrencyCode } from './currency';
 import { isIsoDate } from './iso-date';
@@ -39,13 +39,14 @@ export type ValidationErrorCode =
   | 'deadlineConflict'
   | 'shareCountOutOfRange';
 
-/** A failed rule does not abort parsing, so every error is reported at once. */
-function createRule<Value>(
-  isValid: (value: Value) => boolean,
-  errorCode: ValidationErrorCode,
-  fieldName?: string,
-): z.core.$ZodCheck<Value> {
-  return z.refine(isValid, { error: errorCode, path: fieldName ? [fieldName] : [] });
+interface RefinementIssue {
+  message: ValidationErrorCode;
+  path: string[];
+}
+
+/** For `refine`, whose failure does not abort parsing, so every error is reported at once. */
+function createIssue(errorCode: ValidationErrorCode, fieldName?: string): RefinementIssue {
+  return { message: errorCode, path: fieldName ? [fieldName] : [] };
 }
 
 function isIntegerInRange(value: number, min: number, max: number): boolean {
@@ -56,29 +57,26 @@ function createIntegerSchema(
   min: number,
   max: number,
   errorCode: ValidationErrorCode,
-): z.ZodMiniNumber<number> {
-  return z.number().check(createRule((value) => isIntegerInRange(value, min, max), errorCode));
+): z.ZodType<number> {
+  return z.number().refine((value) => isIntegerInRange(value, min, max), createIssue(errorCode));
 }
 
-function createTextSchema(
-  maxLength: number,
-  errorCode: ValidationErrorCode,
-): z.ZodMiniString<string> {
-  return z.string().check(createRule((text) => isWithinLength(text.trim(), maxLength), errorCode));
+function createTextSchema(maxLength: number, errorCode: ValidationErrorCode): z.ZodType<string> {
+  return z
+    .string()
+    .refine((text) => isWithinLength(text.trim(), maxLength), createIssue(errorCode));
 }
 
-export const dateSchema = z.string().check(createRule(isIsoDate, 'dateInvalid'));
-export const currencySchema = z.string().check(createRule(isCurrencyCode, 'currencyUnknown'));
+export const dateSchema = z.string().refine(isIsoDate, createIssue('dateInvalid'));
+export const currencySchema = z.string().refine(isCurrencyCode, createIssue('currencyUnknown'));
 export const timeSchema = z
   .string()
-  .check(createRule((time) => /^([01]\d|2[0-3]):[0-5]\d$/.test(time), 'timeInvalid'));
+  .refine((time) => /^([01]\d|2[0-3]):[0-5]\d$/.test(time), createIssue('timeInvalid'));
 
 export const reminderOffsetsSchema = z
   .array(createIntegerSchema(0, LIMITS.reminderOffset, 'offsetOutOfRange'))
-  .check(
-    createRule((offsets) => new Set(offsets).size === offsets.length, 'offsetDuplicate'),
-    createRule((offsets) => offsets.length <= LIMITS.reminderOffsetCount, 'tooManyOffsets'),
-  );
+  .refine((offsets) => new Set(offsets).size === offsets.length, createIssue('offsetDuplicate'))
+  .refine((offsets) => offsets.length <= LIMITS.reminderOffsetCount, createIssue('tooManyOffsets'));
 
 const cycleSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['weekly', 'monthly', 'quarterly', 'semiannual', 'yearly', 'oneTime']) }),
@@ -92,12 +90,12 @@ const cycleSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
-const noticePeriodSchema = z.object({ unit: z.enum(['days', 'months']), count: z.number() }).check(
-  createRule(({ unit, count }) => {
+const noticePeriodSchema = z
+  .object({ unit: z.enum(['days', 'months']), count: z.number() })
+  .refine(({ unit, count }) => {
     const maxCount = unit === 'days' ? LIMITS.noticeDayCount : LIMITS.noticeMonthCount;
     return isIntegerInRange(count, 1, maxCount);
-  }, 'noticeOutOfRange'),
-);
+  }, createIssue('noticeOutOfRange'));
 
 export const priceTermsShape = {
   priceMinor: z.number(),
@@ -105,30 +103,31 @@ export const priceTermsShape = {
   cycle: cycleSchema,
 };
 
-export const priceRangeRule = createRule<{ priceMinor: number; currency: string }>(
-  ({ priceMinor, currency }) =>
-    !isCurrencyCode(currency) || isIntegerInRange(priceMinor, 0, getMaxPriceMinor(currency)),
-  'priceOutOfRange',
-  'priceMinor',
-);
+export function hasPriceInRange(price: { priceMinor: number; currency: string }): boolean {
+  const { priceMinor, currency } = price;
+  return !isCurrencyCode(currency) || isIntegerInRange(priceMinor, 0, getMaxPriceMinor(currency));
+}
+
+export const PRICE_RANGE_ISSUE = createIssue('priceOutOfRange', 'priceMinor');
 
 /** The fields that the user enters, as a new record and a stored one both hold them. */
 export const subscriptionShape = {
-  name: createTextSchema(LIMITS.nameLength, 'nameTooLong').check(
-    createRule((name) => name.trim() !== '', 'nameRequired'),
+  name: createTextSchema(LIMITS.nameLength, 'nameTooLong').refine(
+    (name) => name.trim() !== '',
+    createIssue('nameRequired'),
   ),
-  categoryId: z.nullable(z.string()),
-  serviceId: z.nullable(z.string()),
+  categoryId: z.string().nullable(),
+  serviceId: z.string().nullable(),
   ...priceTermsShape,
-  nextRenewal: z.nullable(dateSchema),
-  trialEnd: z.nullable(dateSchema),
+  nextRenewal: dateSchema.nullable(),
+  trialEnd: dateSchema.nullable(),
   reminderOffsets: reminderOffsetsSchema,
   reminderTime: timeSchema,
   notes: createTextSchema(LIMITS.longTextLength, 'textTooLong'),
   cancelMethod: createTextSchema(LIMITS.longTextLength, 'textTooLong'),
   cancelInfo: createTextSchema(LIMITS.longTextLength, 'textTooLong'),
-  cancelDeadline: z.nullable(dateSchema),
-  noticePeriod: z.nullable(noticePeriodSchema),
+  cancelDeadline: dateSchema.nullable(),
+  noticePeriod: noticePeriodSchema.nullable(),
   paymentMethod: createTextSchema(LIMITS.paymentMethodLength, 'paymentMethodTooLong'),
   shareCount: createIntegerSchema(1, LIMITS.shareCount, 'shareCountOutOfRange'),
 };
@@ -138,27 +137,22 @@ const unrefinedInputSchema = z.object({ ...subscriptionShape, isTrial: z.boolean
 /** What the form and the importer produce. */
 export type SubscriptionInput = z.infer<typeof unrefinedInputSchema>;
 
-export const subscriptionInputSchema = unrefinedInputSchema.check(
-  priceRangeRule,
-  createRule(
+export const subscriptionInputSchema = unrefinedInputSchema
+  .refine(hasPriceInRange, PRICE_RANGE_ISSUE)
+  .refine(
     ({ isTrial, trialEnd }) => !isTrial || trialEnd !== null,
-    'trialEndRequired',
-    'trialEnd',
-  ),
-  createRule(
+    createIssue('trialEndRequired', 'trialEnd'),
+  )
+  .refine(
     ({ isTrial, nextRenewal, trialEnd }) => isTrial || (nextRenewal ?? trialEnd) !== null,
-    'renewalRequired',
-    'nextRenewal',
-  ),
-  createRule(
+    createIssue('renewalRequired', 'nextRenewal'),
+  )
+  .refine(
     ({ isTrial, nextRenewal, trialEnd }) =>
       !isTrial || nextRenewal === null || trialEnd === null || nextRenewal >= trialEnd,
-    'renewalBeforeTrialEnd',
-    'nextRenewal',
-  ),
-  createRule(
+    createIssue('renewalBeforeTrialEnd', 'nextRenewal'),
+  )
+  .refine(
     ({ cancelDeadline, noticePeriod }) => cancelDeadline === null || noticePeriod === null,
-    'deadlineConflict',
-    'cancelDeadline',
-  ),
-);
+    createIssue('deadlineConflict', 'cancelDeadline'),
+  );

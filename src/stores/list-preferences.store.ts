@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -18,10 +18,9 @@ interface ListPreferencesState extends ListPreferences {
 
 const DEFAULT_PREFERENCES: ListPreferences = { filter: 'all', sort: 'nextDate' };
 
-const storedPreferencesSchema = z.catch(
-  z.object({ filter: z.enum(LIST_FILTERS), sort: z.enum(LIST_SORTS) }),
-  DEFAULT_PREFERENCES,
-);
+const storedPreferencesSchema = z
+  .object({ filter: z.enum(LIST_FILTERS), sort: z.enum(LIST_SORTS) })
+  .catch(DEFAULT_PREFERENCES);
 
 /** Importing this module starts the read, so it ends before the user can open the list. */
 export const useListPreferences = create<ListPreferencesState>()(

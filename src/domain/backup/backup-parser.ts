@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { getCategoryNameKey, type Category } from '@/domain/category';
 import type { Subscription } from '@/domain/subscription';
@@ -17,7 +17,7 @@ import { categoryRecordSchema, envelopeSchema, subscriptionRecordSchema } from '
 
 interface RecordRules<Entity> {
   kind: RecordLocation['kind'];
-  schema: z.ZodMiniType<Entity>;
+  schema: z.ZodType<Entity, z.ZodTypeDef, unknown>;
   /** The field by which a well-formed `entity` conflicts with the rest of the file, if any. */
   findConflictingField: (entity: Entity) => string | null;
 }
@@ -33,7 +33,7 @@ function readProperty(value: unknown, key: string): unknown {
   return typeof value === 'object' && value !== null ? Reflect.get(value, key) : undefined;
 }
 
-function getFieldPath({ issues }: z.core.$ZodError): string {
+function getFieldPath({ issues }: z.ZodError): string {
   return issues[0]?.path.join('.') ?? '';
 }
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { findCategoryNameError, isBuiltInCategoryId } from '@/domain/category';
 import { isIsoDate } from '@/domain/iso-date';
@@ -8,7 +8,8 @@ import { sortOffsets } from '@/domain/subscription-editing';
 import {
   currencySchema,
   dateSchema,
-  priceRangeRule,
+  hasPriceInRange,
+  PRICE_RANGE_ISSUE,
   priceTermsShape,
   reminderOffsetsSchema,
   subscriptionShape,
@@ -20,11 +21,11 @@ const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}
 /** Instants are compared as strings, so only the form that `Date#toISOString` writes is valid. */
 const instantSchema = z
   .string()
-  .check(z.refine((text) => INSTANT_PATTERN.test(text) && isIsoDate(text.slice(0, 10))));
-const idSchema = z.string().check(z.regex(/^[ -~]{1,100}$/));
-const amountSchema = z.int().check(z.nonnegative());
-const dayOfMonthSchema = z.int().check(z.minimum(1), z.maximum(31));
-const sortedOffsetsSchema = reminderOffsetsSchema.check(z.overwrite(sortOffsets));
+  .refine((text) => INSTANT_PATTERN.test(text) && isIsoDate(text.slice(0, 10)));
+const idSchema = z.string().regex(/^[ -~]{1,100}$/);
+const amountSchema = z.number().int().safe().nonnegative();
+const dayOfMonthSchema = z.number().int().min(1).max(31);
+const sortedOffsetsSchema = reminderOffsetsSchema.transform(sortOffsets);
 
 const priceChangeSchema = z
   .object({
@@ -33,12 +34,12 @@ const priceChangeSchema = z
     effectiveFrom: dateSchema,
     recordedAt: instantSchema,
   })
-  .check(priceRangeRule);
+  .refine(hasPriceInRange, PRICE_RANGE_ISSUE);
 
-const priceHistorySchema = z.array(priceChangeSchema).check(
-  z.minLength(1),
-  z.refine((entries) => new Set(entries.map(({ id }) => id)).size === entries.length),
-);
+const priceHistorySchema = z
+  .array(priceChangeSchema)
+  .min(1)
+  .refine((entries) => new Set(entries.map(({ id }) => id)).size === entries.length);
 
 const paymentSchema = z.object({
   billingDate: dateSchema,
@@ -53,49 +54,41 @@ export const subscriptionRecordSchema = z
     reminderOffsets: sortedOffsetsSchema,
     status: z.enum(['active', 'trial', 'canceled']),
     anchorDay: dayOfMonthSchema,
-    deadlineAnchorDay: z.nullable(dayOfMonthSchema),
-    canceledAt: z.nullable(instantSchema),
+    deadlineAnchorDay: dayOfMonthSchema.nullable(),
+    canceledAt: instantSchema.nullable(),
     createdAt: instantSchema,
     updatedAt: instantSchema,
     priceHistory: priceHistorySchema,
     payments: z.array(paymentSchema),
   })
-  .check(
-    priceRangeRule,
-    z.refine(
-      ({ status, trialEnd }) =>
-        status === 'canceled' || (status === 'trial') === (trialEnd !== null),
-      { path: ['trialEnd'] },
-    ),
-    z.refine(
-      ({ nextRenewal, trialEnd }) =>
-        nextRenewal === null ? trialEnd !== null : trialEnd === null || nextRenewal >= trialEnd,
-      { path: ['nextRenewal'] },
-    ),
-    z.refine(({ status, canceledAt }) => (status === 'canceled') === (canceledAt !== null), {
-      path: ['canceledAt'],
-    }),
-    z.refine(
-      ({ cancelDeadline, noticePeriod }) => cancelDeadline === null || noticePeriod === null,
-      {
-        path: ['cancelDeadline'],
-      },
-    ),
-  );
+  .refine(hasPriceInRange, PRICE_RANGE_ISSUE)
+  .refine(
+    ({ status, trialEnd }) => status === 'canceled' || (status === 'trial') === (trialEnd !== null),
+    { path: ['trialEnd'] },
+  )
+  .refine(
+    ({ nextRenewal, trialEnd }) =>
+      nextRenewal === null ? trialEnd !== null : trialEnd === null || nextRenewal >= trialEnd,
+    { path: ['nextRenewal'] },
+  )
+  .refine(({ status, canceledAt }) => (status === 'canceled') === (canceledAt !== null), {
+    path: ['canceledAt'],
+  })
+  .refine(({ cancelDeadline, noticePeriod }) => cancelDeadline === null || noticePeriod === null, {
+    path: ['cancelDeadline'],
+  });
 
 export const categoryRecordSchema = z
   .object({
     id: idSchema,
-    name: z.nullable(z.string()),
-    color: z.string().check(z.regex(/^#[\dA-F]{6}$/i)),
+    name: z.string().nullable(),
+    color: z.string().regex(/^#[\dA-F]{6}$/i),
     builtIn: z.boolean(),
   })
-  .check(
-    z.refine(({ id, builtIn }) => builtIn === isBuiltInCategoryId(id), { path: ['builtIn'] }),
-    z.refine(({ name, builtIn }) => (name === null ? builtIn : !findCategoryNameError(name, [])), {
-      path: ['name'],
-    }),
-  );
+  .refine(({ id, builtIn }) => builtIn === isBuiltInCategoryId(id), { path: ['builtIn'] })
+  .refine(({ name, builtIn }) => (name === null ? builtIn : !findCategoryNameError(name, [])), {
+    path: ['name'],
+  });
 
 const settingsSchema = z.object({
   defaultOffsets: sortedOffsetsSchema,

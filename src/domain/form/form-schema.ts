@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { IsoDate } from '../iso-date';
 import { parsePrice, type PriceErrorCode } from '../price-parser';
@@ -51,10 +51,10 @@ function createInput(values: FormValues, priceMinor: number): SubscriptionInput 
 /** Reports every error at once, each on the path of the form field that shows it. */
 export function createFormSchema(
   groupingSeparator: string,
-): z.ZodMiniType<FormSubmission, FormValues> {
-  return z.transform((values: FormValues, { issues }) => {
+): z.ZodType<FormSubmission, z.ZodTypeDef, FormValues> {
+  return z.custom<FormValues>().transform((values, context) => {
     function addIssue(fieldName: string, message: string): void {
-      issues.push({ code: 'custom', path: [fieldName], message, input: values });
+      context.addIssue({ code: 'custom', path: [fieldName], message });
     }
 
     const price = parsePrice(values.priceText, values.currency, groupingSeparator);

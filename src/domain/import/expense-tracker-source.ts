@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { isIsoDate, type IsoDate } from '@/domain/iso-date';
 
@@ -6,37 +6,42 @@ import { parseCycle } from './cycle-parser';
 import { HISTORY_ENTRY_SEPARATOR } from './history-cells';
 import { findBillingDate } from './row-dates';
 import { ImportFileError, type Source } from './source';
-import { formatTrackerAmount, readTrackerRows, type TrackerRecord } from './tracker-rows';
+import {
+  formatTrackerAmount,
+  readTrackerRows,
+  trackerNumberSchema,
+  type TrackerRecord,
+} from './tracker-rows';
 
 /** Dates are UTC midnight, so the date part is the day that the user chose. */
-const dateSchema = z.pipe(
-  z.string().check(z.refine((text) => isIsoDate(text.slice(0, 10)))),
-  z.transform((text): IsoDate => text.slice(0, 10)),
-);
+const dateSchema = z
+  .string()
+  .transform((text): IsoDate => text.slice(0, 10))
+  .refine(isIsoDate);
 
 const encryptedFileSchema = z.object({ content: z.string() });
 const fileSchema = z.object({
   content: z.object({
     expenses: z.array(z.unknown()),
-    tags: z.nullish(z.array(z.object({ uuid: z.string(), title: z.string() }))),
-    settings: z.nullish(z.object({ defaultCurrency: z.nullish(z.string()) })),
+    tags: z.array(z.object({ uuid: z.string(), title: z.string() })).nullish(),
+    settings: z.object({ defaultCurrency: z.string().nullish() }).nullish(),
   }),
 });
 
 const expenseSchema = z.object({
   name: z.string(),
-  description: z.nullish(z.string()),
-  price: z.number(),
-  priceChanges: z.nullish(z.array(z.object({ startDate: dateSchema, price: z.number() }))),
-  currency: z.nullish(z.string()),
-  every: z.number(),
+  description: z.string().nullish(),
+  price: trackerNumberSchema,
+  priceChanges: z.array(z.object({ startDate: dateSchema, price: trackerNumberSchema })).nullish(),
+  currency: z.string().nullish(),
+  every: trackerNumberSchema,
   recurrence: z.string(),
-  firstPayment: z.nullish(dateSchema),
-  endDate: z.nullish(dateSchema),
-  archivedDate: z.nullish(dateSchema),
-  tagUuids: z.nullish(z.array(z.string())),
-  reminders: z.nullish(z.array(z.object({ daysBefore: z.number() }))),
-  payments: z.nullish(z.array(dateSchema)),
+  firstPayment: dateSchema.nullish(),
+  endDate: dateSchema.nullish(),
+  archivedDate: dateSchema.nullish(),
+  tagUuids: z.array(z.string()).nullish(),
+  reminders: z.array(z.object({ daysBefore: trackerNumberSchema })).nullish(),
+  payments: z.array(dateSchema).nullish(),
 });
 
 type Expense = z.infer<typeof expenseSchema>;

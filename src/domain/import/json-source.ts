@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { readExpenseTrackerSource } from './expense-tracker-source';
 import { MAX_IMPORT_RECORD_COUNT, type ImportOptions } from './import-types';

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { createCustomCycle, getCustomCount } from '@/domain/billing-cycle';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/domain/category';
@@ -34,7 +34,10 @@ export function readOptionalField<Value>(
   return value;
 }
 
-function validate<Value>(schema: z.ZodMiniType<Value>, value: unknown): Value | undefined {
+function validate<Value>(
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
+  value: unknown,
+): Value | undefined {
   return schema.safeParse(value).data;
 }
 

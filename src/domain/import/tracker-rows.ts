@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { ImportField } from './column-roles';
 import { MAX_IMPORT_RECORD_COUNT } from './import-types';
@@ -11,6 +11,9 @@ export interface TrackerRecord {
   extraNotes?: Record<string, string | null | undefined>;
   extraCancelInfo?: Record<string, string | null | undefined>;
 }
+
+/** `JSON.parse` reads an overflowing number, such as 1e999, as `Infinity`. */
+export const trackerNumberSchema = z.number().finite();
 
 const namedRecordSchema = z.object({ name: z.string() });
 
@@ -29,7 +32,7 @@ function listCells(textsByLabel: TrackerRecord['extraNotes'] = {}): LabeledCell[
 /** A record that fails `schema` is rejected on its own. */
 export function readTrackerRows<Item>(
   items: readonly unknown[],
-  schema: z.ZodMiniType<Item>,
+  schema: z.ZodType<Item, z.ZodTypeDef, unknown>,
   toTrackerRecord: (item: Item) => TrackerRecord,
 ): SourceRow[] {
   if (items.length > MAX_IMPORT_RECORD_COUNT) throw new ImportFileError({ code: 'tooManyRecords' });

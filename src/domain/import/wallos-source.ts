@@ -1,8 +1,8 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ImportFileError, type Source } from './source';
 import { WALLOS_EMPTY_CATEGORY } from './table-formats';
-import { formatTrackerAmount, readTrackerRows } from './tracker-rows';
+import { formatTrackerAmount, readTrackerRows, trackerNumberSchema } from './tracker-rows';
 
 const UNITS_BY_CYCLE_ID = new Map([
   [1, 'days'],
@@ -12,13 +12,13 @@ const UNITS_BY_CYCLE_ID = new Map([
 ]);
 const ONE_TIME_CYCLE_ID = 5;
 
-const optionalText = z.nullish(z.string());
-const optionalId = z.nullish(z.number());
-const optionalIds = z.nullish(z.array(z.number()));
-const lookupSchema = z.nullish(z.array(z.object({ id: z.number(), name: z.string() })));
+const optionalText = z.string().nullish();
+const optionalId = trackerNumberSchema.nullish();
+const optionalIds = z.array(trackerNumberSchema).nullish();
+const lookupSchema = z.array(z.object({ id: trackerNumberSchema, name: z.string() })).nullish();
 
 const fileSchema = z.object({
-  currencies: z.array(z.object({ id: z.number(), code: z.string() })),
+  currencies: z.array(z.object({ id: trackerNumberSchema, code: z.string() })),
   categories: lookupSchema,
   payment_methods: lookupSchema,
   household: lookupSchema,
@@ -28,17 +28,17 @@ const fileSchema = z.object({
 
 const subscriptionSchema = z.object({
   name: z.string(),
-  price: z.number(),
-  currency_id: z.number(),
-  cycle: z.number(),
-  frequency: z.number(),
+  price: trackerNumberSchema,
+  currency_id: trackerNumberSchema,
+  cycle: trackerNumberSchema,
+  frequency: trackerNumberSchema,
   next_payment: optionalText,
   anchor_date: optionalText,
   start_date: optionalText,
   cancellation_date: optionalText,
-  auto_renew: z.nullish(z.boolean()),
-  inactive: z.nullish(z.boolean()),
-  notify_days_before: z.nullish(z.number()),
+  auto_renew: z.boolean().nullish(),
+  inactive: z.boolean().nullish(),
+  notify_days_before: trackerNumberSchema.nullish(),
   notes: optionalText,
   url: optionalText,
   payment_method_id: optionalId,

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { CurrencyCode } from '../currency';
 import { parsePrice, type PriceErrorCode } from '../price-parser';
@@ -26,18 +26,15 @@ interface BudgetProgress {
 export function createBudgetSchema(
   currency: CurrencyCode,
   groupingSeparator: string,
-): z.ZodMiniType<BudgetFormOutput, BudgetFormValues> {
-  return z.pipe(
-    z.object({ amountText: z.string() }),
-    z.transform(({ amountText }, payload) => {
-      const result = parsePrice(amountText, currency, groupingSeparator);
-      if (result.success && result.priceMinor > 0) return { budgetMinor: result.priceMinor };
-      const message: BudgetErrorCode =
-        result.success || result.errorCode === 'negative' ? 'notPositive' : result.errorCode;
-      payload.issues.push({ code: 'custom', message, input: amountText, path: ['amountText'] });
-      return z.NEVER;
-    }),
-  );
+): z.ZodType<BudgetFormOutput, z.ZodTypeDef, BudgetFormValues> {
+  return z.object({ amountText: z.string() }).transform(({ amountText }, context) => {
+    const result = parsePrice(amountText, currency, groupingSeparator);
+    if (result.success && result.priceMinor > 0) return { budgetMinor: result.priceMinor };
+    const message: BudgetErrorCode =
+      result.success || result.errorCode === 'negative' ? 'notPositive' : result.errorCode;
+    context.addIssue({ code: 'custom', message, path: ['amountText'] });
+    return z.NEVER;
+  });
 }
 
 /** A null `budgetMinor` removes the budget of `currency`. */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { findCategoryNameError, getCategoryNameKey } from '@/domain/category';
 
@@ -14,18 +14,18 @@ export interface CategoryValues {
 export function createCategorySchema(
   existingNames: readonly string[],
   currentName: string,
-): z.ZodMiniType<CategoryValues, CategoryValues> {
+): z.ZodType<CategoryValues, z.ZodTypeDef, CategoryValues> {
   const currentKey = getCategoryNameKey(currentName);
   const otherNames = existingNames.filter((name) => getCategoryNameKey(name) !== currentKey);
 
   return z.object({
-    name: z.string().check(
-      z.trim(),
-      z.superRefine((name: string, context) => {
+    name: z
+      .string()
+      .trim()
+      .superRefine((name, context) => {
         const errorCode = findCategoryNameError(name, otherNames);
         if (errorCode) context.addIssue({ code: 'custom', message: errorCode });
       }),
-    ),
     color: z.string(),
   });
 }

@@ -1,4 +1,4 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
@@ -23,7 +23,7 @@ export function useSubscriptionForm(
 
   return useForm({
     defaultValues,
-    resolver: standardSchemaResolver(createFormSchema(groupingSeparator)),
+    resolver: zodResolver(createFormSchema(groupingSeparator)),
     // The form scrolls to the first error instead, because a date field cannot take the focus.
     shouldFocusError: false,
   });
