@@ -32,6 +32,13 @@ describe('createSaveChanges', () => {
     expect(saveNew({ currency: 'CHF' })?.settings?.lastUsedCurrency).toBe('CHF');
   });
 
+  it('leaves the last used currency when an edit keeps the currency', () => {
+    const submission = { input: buildInput({ notes: 'Family plan' }), priceEffectiveFrom: null };
+    const data = { ...createInitialData('USD'), subscriptions: [ORIGINAL] };
+
+    expect(createSaveChanges(submission, ORIGINAL, data, buildContext())?.settings).toBeUndefined();
+  });
+
   it('anchors a record added on the 31st to the date shown', () => {
     const changes = saveNew({ nextRenewal: '2027-02-28' }, '2027-01-31');
     expect(changes?.savedSubscriptions?.[0]?.anchorDay).toBe(28);

@@ -52,5 +52,6 @@ export function createSaveChanges(
     priceEffectiveFrom ?? context.today,
     context,
   );
-  return { savedSubscriptions: [updated], settings };
+  const isNewCurrency = input.currency !== original.currency;
+  return { savedSubscriptions: [updated], settings: isNewCurrency ? settings : undefined };
 }
