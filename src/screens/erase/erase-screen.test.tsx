@@ -8,7 +8,7 @@ import { buildSubscription } from '@test/builders/subscription-builder';
 
 import { createBuiltInCategories } from '@/domain/category';
 import { createDefaultSettings } from '@/domain/settings';
-import { pressButton, pressControl } from '@test/app/controls';
+import { flushAsyncWork, pressButton, pressControl } from '@test/app/controls';
 
 const EXPORT_FILE = { name: 'list.csv', mimeType: 'text/csv', text: 'Streamly' } as const;
 
@@ -19,7 +19,8 @@ function renderWithRecord() {
 async function eraseEverything(confirmationText = 'ERASE') {
   await openSettings('Erase all data');
   await fireEvent.changeText(screen.getByLabelText('Type ERASE to confirm'), confirmationText);
-  await pressButton('Erase everything');
+  await fireEvent.press(screen.getByRole('button', { name: 'Erase everything' }));
+  await flushAsyncWork();
 }
 
 describe('EraseScreen', () => {
