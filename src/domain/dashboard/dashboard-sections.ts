@@ -2,7 +2,7 @@ import { getUpcomingDeadline } from '../billing-projection';
 import { groupBy } from '../group-by';
 import { addDays, type IsoDate } from '../iso-date';
 import { getKeyDate } from '../key-date';
-import { sortByDate } from '../list/sort-by-date';
+import { sortByKey } from '../list/sort-by-key';
 import type { Subscription } from '../subscription';
 
 const SECTION_KINDS = ['overdue', 'trials', 'deadlines', 'dueSoon'] as const;
@@ -55,7 +55,7 @@ export function createDashboardSections(
         deadline: deadline !== null && deadline <= lastDate ? deadline : null,
       };
     });
-  const entries = sortByDate(unsortedEntries, ({ keyDate }) => keyDate);
+  const entries = sortByKey(unsortedEntries, ({ keyDate }) => keyDate);
   const entriesByKind = groupBy(entries, (entry) => getSectionKind(entry, today, lastDate));
 
   return {
@@ -64,7 +64,7 @@ export function createDashboardSections(
       if (!group) return [];
       return {
         kind,
-        entries: kind === 'deadlines' ? sortByDate(group, ({ deadline }) => deadline ?? '') : group,
+        entries: kind === 'deadlines' ? sortByKey(group, ({ deadline }) => deadline ?? '') : group,
       };
     }),
     firstLaterEntry:

@@ -4,7 +4,7 @@ import { groupBy } from '../group-by';
 import { getKeyDate } from '../key-date';
 import { getCostWeight } from '../recurring-cost';
 import type { Subscription } from '../subscription';
-import { sortByDate } from './sort-by-date';
+import { sortByKey } from './sort-by-key';
 
 export const LIST_SORTS = ['nextDate', 'name', 'monthlyCost'] as const;
 
@@ -23,12 +23,7 @@ function sortWithinCurrencies(
 ): Subscription[] {
   return [...groupBy(subscriptions, ({ currency }) => currency)]
     .sort(([left], [right]) => compareCurrencies(left, right, defaultCurrency))
-    .flatMap(([, group]) =>
-      group
-        .map((subscription) => ({ subscription, weight: getWeight(subscription) }))
-        .sort((left, right) => right.weight - left.weight)
-        .map(({ subscription }) => subscription),
-    );
+    .flatMap(([, group]) => sortByKey(group, getWeight, (left, right) => right - left));
 }
 
 function sortByMonthlyCost(
@@ -58,12 +53,12 @@ export function sortSubscriptions(
   switch (sort) {
     case 'nextDate':
       return [
-        ...sortByDate(current, getKeyDate),
-        ...sortByDate(canceled, ({ canceledAt }) => canceledAt ?? '').reverse(),
+        ...sortByKey(current, getKeyDate),
+        ...sortByKey(canceled, ({ canceledAt }) => canceledAt ?? '').reverse(),
       ];
     case 'name':
       return [current, canceled].flatMap((group) =>
-        group.sort((left, right) => compareNames(left.name, right.name)),
+        sortByKey(group, ({ name }) => name, compareNames),
       );
     case 'monthlyCost':
       return [current, canceled].flatMap((group) => sortByMonthlyCost(group, defaultCurrency));
