@@ -1,4 +1,4 @@
-import { addBillingCycle, isRecurringCycle } from './billing-cycle';
+import { addBillingCycle, isRecurringCycle, type BillingCycle } from './billing-cycle';
 import { addDays, addMonths, getDayOfMonth, type IsoDate } from './iso-date';
 import { getNextBillingDate } from './key-date';
 import { getPriceOn } from './price-history';
@@ -10,17 +10,14 @@ export interface Billing {
   deadline: IsoDate | null;
   /** The price in effect on `date`. */
   price: PriceChange;
+  /** The cycle that leads to the following billing. */
+  cycle: BillingCycle;
   /** True when a one-time record ends on `date`; nothing is charged and no billing follows. */
   isExpiry: boolean;
 }
 
 function subtractNoticePeriod(date: IsoDate, { unit, count }: NoticePeriod): IsoDate {
   return unit === 'days' ? addDays(date, -count) : addMonths(date, -count);
-}
-
-/** A billing that is already past follows today's cycle, which is the one that the user sees. */
-function getCyclePrice(subscription: Subscription, date: IsoDate, today: IsoDate): PriceChange {
-  return getPriceOn(subscription.priceHistory, date > today ? date : today);
 }
 
 function createBilling(
@@ -30,11 +27,15 @@ function createBilling(
   today: IsoDate,
 ): Billing {
   const { noticePeriod, priceHistory } = subscription;
+  const price = getPriceOn(priceHistory, date);
+  // A billing that is already past follows today's cycle, which is the one that the user sees.
+  const { cycle } = date < today ? getPriceOn(priceHistory, today) : price;
   return {
     date,
     deadline: noticePeriod ? subtractNoticePeriod(date, noticePeriod) : fixedDeadline,
-    price: getPriceOn(priceHistory, date),
-    isExpiry: !isRecurringCycle(getCyclePrice(subscription, date, today).cycle),
+    price,
+    cycle,
+    isExpiry: !isRecurringCycle(cycle),
   };
 }
 
@@ -47,10 +48,9 @@ export function getFirstBilling(subscription: Subscription, today: IsoDate): Bil
 /** The billing one cycle after `billing`, or null after an expiry. */
 export function getFollowingBilling(
   subscription: Subscription,
-  { date, deadline }: Billing,
+  { date, deadline, cycle }: Billing,
   today: IsoDate,
 ): Billing | null {
-  const { cycle } = getCyclePrice(subscription, date, today);
   if (!isRecurringCycle(cycle)) return null;
   const followingDeadline =
     deadline !== null && deadline <= date

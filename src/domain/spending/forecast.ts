@@ -1,6 +1,6 @@
 import { projectBillings } from '../billing-projection';
 import type { CurrencyCode } from '../currency';
-import { addMonths, getMonthIndex, type DateRange, type IsoDate } from '../iso-date';
+import { addDays, addMonths, getMonthIndex, type DateRange, type IsoDate } from '../iso-date';
 import type { Subscription } from '../subscription';
 
 export interface ForecastMonth {
@@ -37,16 +37,22 @@ export function calculateForecasts(
   const { start, end } = getForecastRange(today);
   const firstMonthIndex = getMonthIndex(start);
   const forecasts = new Map<CurrencyCode, Forecast>();
+  // The range holds at most 366 dates, so each is parsed once and not once per billing.
+  const monthOffsetsByDate = new Map<IsoDate, number>();
+  for (let date = start; date <= end; date = addDays(date, 1)) {
+    monthOffsetsByDate.set(date, getMonthIndex(date) - firstMonthIndex);
+  }
 
   for (const subscription of subscriptions) {
     for (const { date, price, isExpiry } of projectBillings(subscription, end, today)) {
-      if (isExpiry || price.priceMinor === 0 || date < start || date > end) continue;
+      const monthOffset = monthOffsetsByDate.get(date);
+      if (monthOffset === undefined || isExpiry || price.priceMinor === 0) continue;
       let forecast = forecasts.get(price.currency);
       if (!forecast) {
         forecast = createEmptyForecast(today);
         forecasts.set(price.currency, forecast);
       }
-      const month = forecast.months[getMonthIndex(date) - firstMonthIndex] as ForecastMonth;
+      const month = forecast.months[monthOffset] as ForecastMonth;
       month.totalMinor += price.priceMinor;
       forecast.hasSharedCharge ||= subscription.shareCount > 1;
     }
