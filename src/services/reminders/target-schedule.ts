@@ -38,10 +38,13 @@ function findLateReminders({
   pending,
 }: TargetInput): PlannedReminder[] {
   const latestFireAt = new Date(now.getTime() + MIN_LEAD_MILLISECONDS);
+  const subscriptionsById = new Map<string | null, Subscription>(
+    subscriptions.map((item) => [item.id, item]),
+  );
   return pending.flatMap(({ id, fireAt, data }) => {
     const delay = now.getTime() - fireAt.getTime();
     if (delay > MILLISECONDS_PER_DAY || -delay > MAX_ZONE_SHIFT_MILLISECONDS) return [];
-    const subscription = subscriptions.find((item) => item.id === data.subscriptionId);
+    const subscription = subscriptionsById.get(data.subscriptionId);
     if (!subscription) return [];
     const changedAt = new Date(subscription.updatedAt);
     if (changedAt >= fireAt && changedAt <= now) return [];
