@@ -1,5 +1,6 @@
 import {
   createCustomCycle,
+  getCustomCount,
   MONTH_COUNTS,
   type BillingCycle,
   type CycleInterval,
@@ -113,7 +114,7 @@ export function parseCycle(text: string): BillingCycle | null {
 }
 
 export function isCycleInRange(cycle: BillingCycle): boolean {
-  return priceTermsShape.cycle.safeParse(cycle).success;
+  return getCustomCount(cycle) === null || priceTermsShape.cycle.safeParse(cycle).success;
 }
 
 export function isCycleWord(word: string): boolean {
