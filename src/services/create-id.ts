@@ -1,6 +1,3 @@
-// Supplies the `crypto.getRandomValues` that uuid calls and Hermes lacks.
-import 'react-native-get-random-values';
-
 import { v4 as createUuid } from 'uuid';
 
 export function createId(): string {

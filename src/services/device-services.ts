@@ -1,3 +1,6 @@
+// Supplies the `crypto.getRandomValues` that `createId` needs and Hermes lacks.
+import 'react-native-get-random-values';
+
 import { openSettings } from 'expo-linking';
 
 import { SystemTimePicker } from '@/shared/ui/system-time-picker';
