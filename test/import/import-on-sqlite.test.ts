@@ -2,6 +2,7 @@ import { createImportChanges } from '@/domain/import/import-changes';
 import type { DataStore } from '@/stores/data.store';
 import { buildUserData } from '@test/builders/backup-builder';
 import { LIST_HEADER, parseLines } from '@test/builders/import-builder';
+import { buildSubscription } from '@test/builders/subscription-builder';
 import { NodeDatabase } from '@test/storage/node-database';
 import { getUserData, loadStore } from '@test/storage/sqlite-store';
 
