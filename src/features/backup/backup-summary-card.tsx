@@ -38,7 +38,7 @@ export function BackupSummaryCard({ backup }: BackupSummaryCardProps): ReactElem
       </AppText>
       <View className="mt-3 flex-row flex-wrap gap-y-3 border-t border-border pt-3">
         {figures.map(({ label, count }) => (
-          <View key={label} accessible className="min-w-[33%] pr-2">
+          <View key={label} accessible className="min-w-[33%] pr-4">
             <AppText variant="section" isTabular>
               {formatInteger(count)}
             </AppText>

@@ -13,6 +13,7 @@ import { Amount } from '@/shared/ui/amount';
 import { AppText } from '@/shared/ui/app-text';
 import { GradientCard } from '@/shared/ui/gradient-card';
 import { ServiceIcon } from '@/shared/ui/service-icon';
+import { useIsNarrowLayout } from '@/shared/ui/use-narrow-layout';
 import { useCategory, useData } from '@/stores/app-context';
 import { getCountdownTone } from '@/widgets/countdown-tone';
 
@@ -34,12 +35,15 @@ export function HeroCard({ subscription }: HeroCardProps): ReactElement {
   const { getCategoryName, getCycleLabel } = useLabels();
   const today = useData((state) => state.today);
   const category = useCategory(subscription.categoryId);
+  const isNarrow = useIsNarrowLayout();
   const { name, serviceId, cycle, canceledAt } = subscription;
 
   return (
     <GradientCard className="gap-4">
       <View className="flex-row gap-3">
-        <ServiceIcon name={name} serviceId={serviceId} category={category} size={52} />
+        {!isNarrow && (
+          <ServiceIcon name={name} serviceId={serviceId} category={category} size={52} />
+        )}
         <View className="flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1.5">
           <View className="max-w-full">
             <AppText role="heading" variant="headline" selectable>

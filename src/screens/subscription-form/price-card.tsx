@@ -9,6 +9,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { AppTextInput } from '@/shared/ui/app-text-input';
 import { FieldError } from '@/shared/ui/field-error';
 import { GradientCard } from '@/shared/ui/gradient-card';
+import { useIsNarrowLayout } from '@/shared/ui/use-narrow-layout';
 import { CurrencySelect } from '@/widgets/currency-select/currency-select';
 import { usePriceErrorText } from '@/widgets/currency-select/use-price-error-text';
 
@@ -31,13 +32,14 @@ export function PriceCard(): ReactElement {
   const getPriceErrorText = usePriceErrorText();
   const { value: priceText, errorCode, onChange, registerInput } = useFormField('priceText');
   const { value: currency, onChange: changeCurrency } = useFormField('currency');
+  const isNarrow = useIsNarrowLayout();
   const errorText = errorCode && getPriceErrorText(errorCode as PriceErrorCode, currency);
 
   return (
     <ScrollAnchor fieldName="priceText">
       <GradientCard hasError={errorText !== undefined} className="py-4">
         <AppText variant="label">{t('price.label')}</AppText>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <AppTextInput
             ref={registerInput}
             variant="display"
@@ -49,7 +51,7 @@ export function PriceCard(): ReactElement {
             inputMode="decimal"
             returnKeyType="done"
             autoComplete="off"
-            className="min-h-[50px] flex-1 py-0"
+            className={isNarrow ? 'min-h-[50px] w-full py-0' : 'min-h-[50px] flex-1 py-0'}
             style={{ fontSize: getPriceFontSize(priceText) }}
           />
           <CurrencySelect variant="pill" value={currency} onChange={changeCurrency} />

@@ -7,6 +7,7 @@ import type { PlannedReminder } from '@/domain/reminders/upcoming-reminders';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { AppText } from '@/shared/ui/app-text';
 import { ServiceIcon } from '@/shared/ui/service-icon';
+import { useIsNarrowLayout } from '@/shared/ui/use-narrow-layout';
 import { useCategory, useData } from '@/stores/app-context';
 
 interface ReminderRowProps {
@@ -24,6 +25,7 @@ export function ReminderRow({ reminder }: ReminderRowProps): ReactElement {
   const today = useData((state) => state.today);
   const category = useCategory(subscription.categoryId);
 
+  const isNarrow = useIsNarrowLayout();
   const time = formatTime(reminder.time);
   const event = t(`upcoming.event.${isExpiry ? 'expiry' : kind}`, {
     date: formatShortDate(eventDate, today),
@@ -36,7 +38,7 @@ export function ReminderRow({ reminder }: ReminderRowProps): ReactElement {
       onPress={() => navigation.navigate('Detail', { subscriptionId })}
       className="mb-2 flex-row items-center gap-3 rounded-row border border-border bg-card px-3.5 py-2.5 active:bg-raised"
     >
-      <ServiceIcon name={name} serviceId={serviceId} category={category} />
+      {!isNarrow && <ServiceIcon name={name} serviceId={serviceId} category={category} />}
       <View className="flex-1">
         <AppText weight="semibold" numberOfLines={2}>
           {name}

@@ -7,6 +7,7 @@ import { joinClassNames } from './class-names';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import type { LabeledAction } from './labeled-action';
+import { useIsNarrowLayout } from './use-narrow-layout';
 
 interface BannerProps {
   icon: IconName;
@@ -32,6 +33,8 @@ export function Banner({
   action,
   className,
 }: BannerProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <View
       className={joinClassNames(
@@ -41,7 +44,7 @@ export function Banner({
         className,
       )}
     >
-      <IconTile icon={icon} tone={tone} size={36} />
+      {!isNarrow && <IconTile icon={icon} tone={tone} size={36} />}
       <View className="flex-1">
         {title !== undefined && <AppText weight="semibold">{title}</AppText>}
         <AppText variant="caption" tone={title === undefined ? 'foreground' : 'muted'}>

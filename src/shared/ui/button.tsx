@@ -6,6 +6,7 @@ import { useTheme } from '@/shared/theme/use-theme';
 import { AppText } from './app-text';
 import { joinClassNames } from './class-names';
 import { Icon, type IconName } from './icon';
+import { useIsNarrowLayout } from './use-narrow-layout';
 
 interface ButtonProps {
   label: string;
@@ -42,6 +43,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { tone, className: fillClassName } = VARIANTS[variant];
+  const isNarrow = useIsNarrowLayout();
   const isCompact = size === 'compact';
 
   return (
@@ -61,7 +63,9 @@ export function Button({
       )}
     >
       {isLoading && <ActivityIndicator color={colors[tone]} />}
-      {!isLoading && icon && <Icon name={icon} size={isCompact ? 16 : 20} tone={tone} />}
+      {!isLoading && !isNarrow && icon && (
+        <Icon name={icon} size={isCompact ? 16 : 20} tone={tone} />
+      )}
       <AppText
         variant={isCompact ? 'caption' : 'control'}
         weight="semibold"

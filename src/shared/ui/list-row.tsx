@@ -9,6 +9,7 @@ import { joinClassNames } from './class-names';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Toggle } from './toggle';
+import { useIsNarrowLayout } from './use-narrow-layout';
 
 interface RowContentProps {
   label: string;
@@ -48,9 +49,11 @@ function RowContent({
   valueTone = 'muted',
   isDanger = false,
 }: RowContentProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <>
-      {icon && (
+      {icon && !isNarrow && (
         <IconTile icon={icon} size={32} tone={isDanger ? 'danger' : 'accent'} color={iconColor} />
       )}
       <View className="flex-1">

@@ -21,7 +21,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
-      <View className="min-h-touch shrink flex-row items-center gap-2">
+      <View className="min-h-touch shrink flex-row items-center gap-2 py-1">
         <AppText role="heading" variant="section" className="shrink">
           {title}
         </AppText>

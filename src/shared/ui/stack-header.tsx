@@ -12,6 +12,9 @@ interface StackHeaderProps {
   right?: ReactNode;
 }
 
+/** The header does not scroll, and a form needs the height while the keyboard is open. */
+const MAX_TITLE_SCALE = 1.3;
+
 export function StackHeader({
   onBack,
   backKind = 'back',
@@ -29,7 +32,13 @@ export function StackHeader({
       />
       <View className="flex-1">
         {title !== undefined && (
-          <AppText role="heading" variant="section" numberOfLines={2} className="text-center">
+          <AppText
+            role="heading"
+            variant="section"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            className="text-center"
+          >
             {title}
           </AppText>
         )}

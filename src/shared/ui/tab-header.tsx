@@ -17,7 +17,7 @@ export function TabHeader({ title, right }: TabHeaderProps): ReactElement {
           {title}
         </AppText>
       </View>
-      {right && <View className="flex-row items-center gap-2">{right}</View>}
+      {right && <View className="ml-auto flex-row items-center gap-2">{right}</View>}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PriceTerms, Subscription } from '@/domain/subscription';
 import type { Tone } from '@/shared/theme/tokens';
@@ -8,6 +8,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { joinClassNames } from '@/shared/ui/class-names';
 import { Icon } from '@/shared/ui/icon';
 import { ServiceIcon } from '@/shared/ui/service-icon';
+import { useIsNarrowLayout } from '@/shared/ui/use-narrow-layout';
 import { useCategory } from '@/stores/app-context';
 
 interface RowLayoutProps {
@@ -27,9 +28,6 @@ const SURFACE_CLASSES = {
   inactive: 'border-border',
 };
 
-/** At the default text size. With less room the largest amount needs the icon's space. */
-const MIN_WIDTH_FOR_ICON = 200;
-
 /** The card of a record in a list. Its parent makes it pressable and labels it. */
 export function RowLayout({
   subscription: { name, serviceId, categoryId },
@@ -41,7 +39,7 @@ export function RowLayout({
   variant = 'regular',
 }: RowLayoutProps): ReactElement {
   const category = useCategory(categoryId);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const isInactive = variant === 'inactive';
   const textTone = isInactive ? 'muted' : 'foreground';
 
@@ -53,7 +51,7 @@ export function RowLayout({
           SURFACE_CLASSES[variant],
         )}
       >
-        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+        {!isNarrow && (
           <View className={isInactive ? 'opacity-50' : 'opacity-100'}>
             <ServiceIcon name={name} serviceId={serviceId} category={category} />
           </View>
@@ -61,7 +59,12 @@ export function RowLayout({
         {/* Each line wraps when its two texts do not fit, so an amount is never cut. */}
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap justify-between gap-x-2">
-            <AppText weight="semibold" tone={textTone} numberOfLines={2} className="grow basis-2/5">
+            <AppText
+              weight="semibold"
+              tone={textTone}
+              numberOfLines={2}
+              className={isNarrow ? 'w-full' : 'grow basis-2/5'}
+            >
               {name}
             </AppText>
             {price && (
