@@ -64,3 +64,19 @@ describe('getZonedDate', () => {
     expect(countDaysBetween(today, '2020-10-25')).toBe(4);
   });
 });
+
+it('keeps the date when the formatter reports the first hour of the day as 24', () => {
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+  formatToParts.mockReturnValueOnce([
+    { type: 'year', value: '2027' },
+    { type: 'month', value: '1' },
+    { type: 'day', value: '11' },
+    { type: 'hour', value: '24' },
+    { type: 'minute', value: '30' },
+  ]);
+
+  const dateTime = getZonedDateTime(new Date('2027-01-11T00:30:00Z'), 'UTC');
+  formatToParts.mockRestore();
+
+  expect(dateTime).toEqual({ date: '2027-01-11', time: '00:30' });
+});

@@ -41,7 +41,8 @@ function getWallTimestamp(timestamp: number, timeZone: string): number {
     readPart('year'),
     readPart('month') - 1,
     readPart('day'),
-    readPart('hour'),
+    // On Android, Hermes requests ICU's 1-24 hour symbol even for the h23 cycle.
+    readPart('hour') % 24,
     readPart('minute'),
   );
 }
