@@ -37,7 +37,8 @@ export function GrowingBar({
         growthStyle,
       ]}
     >
-      <Svg width="100%" height={height}>
+      {/* The native views cache a percentage-sized path, so a new width needs a new `Svg`. */}
+      <Svg key={width} width="100%" height={height}>
         <Rect width="100%" height={height} rx={Math.min(radius, height / 2)} fill={color} />
       </Svg>
     </Animated.View>
