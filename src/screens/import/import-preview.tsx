@@ -93,6 +93,8 @@ export function ImportPreview({ file, onImported }: ImportPreviewProps): ReactEl
       <View className={progress === null ? 'flex-1' : 'pointer-events-none flex-1 opacity-50'}>
         <FlashList
           ref={listRef}
+          // A dropdown's list is a descendant, and its first tap would only close the keyboard.
+          keyboardShouldPersistTaps="handled"
           data={items}
           keyExtractor={({ type, id }) => `${type} ${id}`}
           getItemType={({ type }) => type}

@@ -1,16 +1,18 @@
 import {
   BottomSheetBackdrop,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 // These replace the library's defaults, whose accessibility labels are fixed English text.
 
 export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation('ui');
+  const { close } = useBottomSheet();
 
   return (
     <BottomSheetBackdrop
@@ -18,9 +20,20 @@ export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.6}
-      accessibilityLabel={t('dismiss')}
-      accessibilityHint=""
-    />
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+    >
+      <Pressable
+        role="button"
+        aria-label={t('dismiss')}
+        onPress={() => close()}
+        // VoiceOver would otherwise tap the backdrop's center, which a tall sheet covers.
+        onAccessibilityTap={() => close()}
+        className="flex-1"
+      />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -16,6 +17,10 @@ import { useBottomPadding } from './use-bottom-padding';
 const BOTTOM_BAR_CLEARANCE = 78;
 
 const SHADOW_STYLE = { boxShadow: `0 6px 20px ${applyOpacity(PALETTES.dark.black, 0.25)}` };
+
+const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});
 
 const TONE_ICONS = {
   success: { name: 'checkmark-circle', tone: 'success' },
@@ -63,13 +68,16 @@ export function ToastHost(): ReactElement {
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type={TOAST_TYPE}
-      position="bottom"
-      bottomOffset={bottomPadding + BOTTOM_BAR_CLEARANCE}
-      keyboardOffset={BOTTOM_BAR_CLEARANCE}
-      animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
-    />
+    // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized.
+    <KeyboardStickyView offset={{ opened: bottomPadding }} style={styles.overlay}>
+      <Toast
+        config={TOAST_CONFIG}
+        type={TOAST_TYPE}
+        position="bottom"
+        bottomOffset={bottomPadding + BOTTOM_BAR_CLEARANCE}
+        avoidKeyboard={false}
+        animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
+      />
+    </KeyboardStickyView>
   );
 }

@@ -1,7 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import type { LabeledAction } from './labeled-action';
+import { announceMessage } from './use-announcement';
 
 export interface ToastContent {
   message: string;
@@ -22,7 +22,7 @@ export function showToast(content: ToastContent): void {
     props: content,
     visibilityTime: isExtended ? EXTENDED_VISIBILITY_MS : VISIBILITY_MS,
   });
-  AccessibilityInfo.announceForAccessibility(content.message);
+  announceMessage(content.message);
 }
 
 export function hideToast(): void {

@@ -35,6 +35,7 @@ export function SwipeAction({ action, onPress }: SwipeActionProps): ReactElement
     >
       {({ pressed }) => (
         <View
+          collapsable={false}
           className={joinClassNames(
             'flex-1 items-center justify-center gap-0.5 rounded-row px-1',
             TINT_CLASSES[tone],

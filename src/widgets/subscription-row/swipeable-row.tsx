@@ -90,7 +90,10 @@ export function SwipeableRow({
         onPress={onPress}
       >
         {({ pressed }) => (
-          <View className={pressed ? 'opacity-70' : 'opacity-100'}>{children}</View>
+          // A flattened view would re-parent its native children whenever its opacity changes.
+          <View collapsable={false} className={pressed ? 'opacity-70' : 'opacity-100'}>
+            {children}
+          </View>
         )}
       </Pressable>
     </Swipeable>
