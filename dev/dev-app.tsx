@@ -5,12 +5,13 @@ import { App } from '@/app';
 
 import type { DevEnvironment } from './dev-environment';
 import { DeveloperPanel } from './panel/developer-panel';
+import { PreviewSplash } from './stand-ins/preview-splash';
 
 interface DevAppProps {
   environmentPromise: Promise<DevEnvironment>;
 }
 
-export function DevApp({ environmentPromise }: DevAppProps): ReactElement | null {
+export function DevApp({ environmentPromise }: DevAppProps): ReactElement {
   const [environment, setEnvironment] = useState<DevEnvironment | null>(null);
   const [startCount, setStartCount] = useState(0);
 
@@ -18,11 +19,11 @@ export function DevApp({ environmentPromise }: DevAppProps): ReactElement | null
     void environmentPromise.then(setEnvironment);
   }, [environmentPromise]);
 
-  if (!environment) return null;
   return (
     <View className="flex-1">
-      <App key={startCount} services={environment.services} />
-      {!environment.isPanelHidden && (
+      <PreviewSplash />
+      {environment && <App key={startCount} services={environment.services} />}
+      {environment && !environment.isPanelHidden && (
         <DeveloperPanel environment={environment} onRestart={() => setStartCount(startCount + 1)} />
       )}
     </View>

@@ -9,7 +9,11 @@ import { storeSampleData } from './sample-data/sample-data';
 import { browserFileService } from './stand-ins/browser-file-service';
 import { FakeClock } from './stand-ins/fake-clock';
 import { FakeScheduler } from './stand-ins/fake-scheduler';
-import { createFaultyRepository, type StorageFaults } from './stand-ins/faulty-repository';
+import {
+  createFaultyRepository,
+  createInactiveFaults,
+  type StorageFaults,
+} from './stand-ins/faulty-repository';
 import { PreviewTimePicker } from './stand-ins/preview-time-picker';
 
 export interface Fakes {
@@ -29,7 +33,7 @@ const PERMISSION_KEY = 'foredue-dev/permission';
 
 export async function createPhoneEnvironment(): Promise<DevEnvironment> {
   const services = createDeviceServices();
-  const faults = { isDiskFull: false, loadErrorCode: null, hasInvalidRecords: false };
+  const faults = createInactiveFaults();
   const repository = createFaultyRepository(services.repository, faults);
   return { services: { ...services, repository }, faults, fakes: null, isPanelHidden: false };
 }
@@ -57,11 +61,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const options: PreviewOptions = Object.fromEntries(new URLSearchParams(location.search));
   const clock = new FakeClock(new Date(options.now ?? Date.now()), systemClock.getTimeZone());
   const scheduler = createPreviewScheduler(clock, options);
-  const faults: StorageFaults = {
-    isDiskFull: false,
-    loadErrorCode: options.database ?? null,
-    hasInvalidRecords: options.render === 'failing',
-  };
+  const faults = createInactiveFaults();
   const services: Services = {
     repository: createFaultyRepository(createSqliteRepository(expoDatabase), faults),
     scheduler,
@@ -78,6 +78,9 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   if (options.sample) await storeSampleData(options.sample, services);
   removeSampleParameter();
   faults.isDiskFull = options.disk === 'full';
+  faults.loadErrorCode = options.database ?? null;
+  faults.hasInvalidRecords = options.render === 'failing';
+  faults.stalledOperation = options.stalled ?? null;
   return {
     services,
     faults,

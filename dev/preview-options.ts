@@ -13,5 +13,7 @@ export interface PreviewOptions {
   database?: 'corrupt' | 'newerVersion' | 'failed' | 'full';
   /** With `sample`, makes the Dashboard throw, to show the error boundary. */
   render?: 'failing';
-  panel?: 'hidden';
+  /** The storage operation that never finishes. Combine `write` with `sample`. */
+  stalled?: 'load' | 'write';
+  panel?: 'hidden' | 'shown';
 }

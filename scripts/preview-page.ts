@@ -50,5 +50,6 @@ export async function loadPreview(
 ): Promise<void> {
   const query = new URLSearchParams({ now: DEFAULT_NOW, ...options });
   await page.goto(`${previewUrl}/?${query}`, { timeout: LOAD_TIMEOUT_MS });
-  await page.getByRole('heading').first().waitFor({ timeout: LOAD_TIMEOUT_MS });
+  const firstContent = options.stalled === 'load' ? page.locator('img') : page.getByRole('heading');
+  await firstContent.first().waitFor({ state: 'attached', timeout: LOAD_TIMEOUT_MS });
 }

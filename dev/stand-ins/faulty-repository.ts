@@ -8,7 +8,21 @@ export interface StorageFaults {
   loadErrorCode: StorageErrorCode | null;
   /** Loads the records with an unknown currency, which no screen can render. */
   hasInvalidRecords: boolean;
+  /** The operation that never finishes. A stalled write first reports some progress. */
+  stalledOperation: 'load' | 'write' | null;
 }
+
+export function createInactiveFaults(): StorageFaults {
+  return {
+    isDiskFull: false,
+    loadErrorCode: null,
+    hasInvalidRecords: false,
+    stalledOperation: null,
+  };
+}
+
+const STALLED_PROGRESS = 0.4;
+const neverSettled = new Promise<never>(() => undefined);
 
 function invalidateRecords(data: UserData): UserData {
   const subscriptions = data.subscriptions.map((subscription) => ({
@@ -24,11 +38,16 @@ export function createFaultyRepository(repository: Repository, faults: StorageFa
     ...repository,
     load: async () => {
       if (faults.loadErrorCode) throw new StorageError(faults.loadErrorCode, 'Simulated fault.');
+      if (faults.stalledOperation === 'load') return neverSettled;
       const data = await repository.load();
       return data && faults.hasInvalidRecords ? invalidateRecords(data) : data;
     },
     applyChanges: async (changes, onProgress) => {
       if (faults.isDiskFull) throw new StorageError('full', 'Simulated full disk.');
+      if (faults.stalledOperation === 'write') {
+        onProgress?.(STALLED_PROGRESS);
+        return neverSettled;
+      }
       return repository.applyChanges(changes, onProgress);
     },
     destroy: async () => {

@@ -76,6 +76,11 @@ export const scenarios: Scenario[] = [
   { name: 'restore-new-phone', options: {}, prepare: chainSteps(...PREVIEW_STEPS) },
   { name: 'restore-merge', options: DOZEN, isMain: true, prepare: chainSteps(...PREVIEW_STEPS) },
   {
+    name: 'restore-progress',
+    options: { ...DOZEN, stalled: 'write' },
+    prepare: chainSteps(...PREVIEW_STEPS, createPressStep('Merge backup')),
+  },
+  {
     name: 'restore-merged',
     options: DOZEN,
     prepare: chainSteps(...PREVIEW_STEPS, createPressStep('Merge backup')),

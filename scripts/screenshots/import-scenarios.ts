@@ -78,6 +78,10 @@ export const scenarios: Scenario[] = [
     ...createScenario('full-disk', CLEAN_LIST, (page) => pressButton(page, /^Import \d+/)),
     options: { ...DOZEN, disk: 'full' },
   },
+  {
+    ...createScenario('progress', CLEAN_LIST, (page) => pressButton(page, /^Import \d+/)),
+    options: { ...DOZEN, stalled: 'write' },
+  },
   ...Object.entries(UNREADABLE_FILES).map(([name, content]) =>
     createScenario(`error-${name}`, content),
   ),
