@@ -3,10 +3,12 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type NavigationState,
 } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { useTheme } from '@/shared/theme/use-theme';
+import { suspendTouches } from '@/shared/ui/touch-guard';
 
 import { RootStack } from './root-stack';
 import type { StackParamList } from './routes';
@@ -17,6 +19,13 @@ export function AppNavigation(): ReactElement {
   const [isReady, setIsReady] = useState(false);
   useNotificationRouting(navigation, isReady);
 
+  const routeCountRef = useRef(1);
+  function suspendTouchesOnPush(state: NavigationState | undefined): void {
+    const routeCount = state?.routes.length ?? 1;
+    if (routeCount > routeCountRef.current) suspendTouches();
+    routeCountRef.current = routeCount;
+  }
+
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -25,6 +34,7 @@ export function AppNavigation(): ReactElement {
     <NavigationContainer
       ref={navigation}
       onReady={() => setIsReady(true)}
+      onStateChange={suspendTouchesOnPush}
       theme={theme}
       documentTitle={{ enabled: false }}
     >

@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useCloseScreen } from '@/features/use-close-screen';
+
 import type { DiscardSheetProps } from './discard-sheet';
 
 interface DiscardGuard {
@@ -13,6 +15,7 @@ interface DiscardGuard {
 /** Asks before the screen is removed while `isDirty`: by button, gesture or Android Back. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const canLeaveRef = useRef(false);
 
@@ -29,8 +32,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
 
   function leaveScreen(): void {
     canLeaveRef.current = true;
-    // The user may have left while the save was running.
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return {

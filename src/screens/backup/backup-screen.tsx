@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { useCloseScreen } from '@/features/use-close-screen';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow } from '@/shared/ui/list-row';
 import { Screen } from '@/shared/ui/screen';
@@ -16,12 +17,13 @@ import { CsvExportRow } from './csv-export-row';
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation('backup');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const paddingBottom = useBottomPadding();
   const hasSubscriptions = useData((state) => state.subscriptions.length > 0);
 
   return (
     <Screen>
-      <StackHeader title={t('title')} onBack={() => navigation.goBack()} />
+      <StackHeader title={t('title')} onBack={closeScreen} />
       <ScrollView
         contentContainerClassName="gap-5 px-gutter"
         contentContainerStyle={{ paddingBottom }}

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { createBudgetSchema } from '@/domain/spending/budget';
 import { DiscardSheet } from '@/features/discard-guard/discard-sheet';
 import { useDiscardGuard } from '@/features/discard-guard/use-discard-guard';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
@@ -23,7 +23,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>): ReactElement {
   const { currency } = route.params;
   const { t } = useTranslation(['spending', 'common']);
   const { formatPriceInput, groupingSeparator } = useFormatters();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { dataStore } = useAppContext();
   // Read once, so that the screen does not change while it closes after a write.
   const [storedBudgetMinor] = useState(
@@ -47,7 +47,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title={t('budget.title')} backKind="close" onBack={() => navigation.goBack()} />
+      <StackHeader title={t('budget.title')} backKind="close" onBack={closeScreen} />
       <FormLayout
         footer={
           <Button

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getBillingEventId, sortBillingEvents } from '@/domain/calendar/billing-events';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Screen } from '@/shared/ui/screen';
@@ -22,7 +22,7 @@ import { useCalendarMonth } from './use-calendar-month';
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation('calendar');
   const { compareNames, formatLongDate } = useFormatters();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const today = useData((state) => state.today);
   const { monthStart, events, eventsByDate, selectedDate, selectDate, showMonth } =
     useCalendarMonth(today);
@@ -32,7 +32,7 @@ export function CalendarScreen(): ReactElement {
     <Screen>
       <StackHeader
         title={t('title')}
-        onBack={() => navigation.goBack()}
+        onBack={closeScreen}
         right={
           <IconButton
             icon="today-outline"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/domain/group-by';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { SIZES } from '@/shared/theme/tokens';
@@ -19,6 +20,7 @@ import { CategoryRow } from './category-row';
 export function CategoriesScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const paddingBottom = useBottomPadding();
   const { compareNames } = useFormatters();
   const { getCategoryName } = useLabels();
@@ -43,7 +45,7 @@ export function CategoriesScreen(): ReactElement {
     <Screen>
       <StackHeader
         title={t('categories.title')}
-        onBack={() => navigation.goBack()}
+        onBack={closeScreen}
         right={rows.length > 0 && <IconButton {...addAction} tone="accent" />}
       />
       <FlashList

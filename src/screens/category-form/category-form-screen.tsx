@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { DeleteCategoryButton } from '@/features/categories/delete-category-butt
 import { useSaveCategory } from '@/features/categories/use-save-category';
 import { DiscardSheet } from '@/features/discard-guard/discard-sheet';
 import { useDiscardGuard } from '@/features/discard-guard/use-discard-guard';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { Button } from '@/shared/ui/button';
 import { getCategoryIconName } from '@/shared/ui/category-icon-names';
@@ -31,7 +31,7 @@ import type { ScreenProps } from '@/screens/screen-props';
 
 export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { getCategoryName } = useLabels();
   const categories = useData((state) => state.categories);
   const storedCategory = useCategory(route.params?.categoryId ?? null);
@@ -66,7 +66,7 @@ export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>): Reac
     <Screen>
       <StackHeader
         title={t(category ? 'categoryForm.editTitle' : 'categoryForm.addTitle')}
-        onBack={() => navigation.goBack()}
+        onBack={closeScreen}
         right={category && <DeleteCategoryButton category={category} onDeleted={leaveScreen} />}
       />
       <FormLayout

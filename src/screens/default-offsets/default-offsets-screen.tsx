@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardSheet } from '@/features/discard-guard/discard-sheet';
 import { useDiscardGuard } from '@/features/discard-guard/use-discard-guard';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { useWrite } from '@/features/use-write';
 import { playHaptic } from '@/shared/theme/haptics';
 import { Button } from '@/shared/ui/button';
@@ -19,7 +19,7 @@ import { ExampleSchedule } from './example-schedule';
 
 export function DefaultOffsetsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { runWrite, isWriting } = useWrite();
   const storedOffsets = useData((state) => state.settings.defaultOffsets);
   const updateSettings = useData((state) => state.updateSettings);
@@ -35,7 +35,7 @@ export function DefaultOffsetsScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title={t('defaultOffsets.title')} onBack={() => navigation.goBack()} />
+      <StackHeader title={t('defaultOffsets.title')} onBack={closeScreen} />
       <FormLayout
         footer={
           <Button

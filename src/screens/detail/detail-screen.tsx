@@ -7,6 +7,7 @@ import type { Subscription } from '@/domain/subscription';
 import { CancelSheet } from '@/features/cancel/cancel-sheet';
 import { DeleteSubscriptionSheet } from '@/features/delete-subscription/delete-subscription-sheet';
 import { useRenewalActions } from '@/features/renew/use-renewal-actions';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
@@ -27,6 +28,7 @@ export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement {
   const { subscriptionId, showsCancelSheet = false } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { runPrimaryAction, catchUp, isBusy } = useRenewalActions();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   // Keeps a deleted record on the screen while the screen slides out.
@@ -46,13 +48,13 @@ export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement {
 
   function leaveAfterDelete(): void {
     setIsDeleteSheetOpen(false);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
     <Screen>
       <StackHeader
-        onBack={() => navigation.goBack()}
+        onBack={closeScreen}
         right={
           <>
             <IconButton

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useLastBackupLabel } from '@/features/backup/use-last-backup-label';
 import { ERASE_CONFIRMATION_WORD, isEraseConfirmation } from '@/features/erase/erase-confirmation';
 import { useErase } from '@/features/erase/use-erase';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import { IconTile } from '@/shared/ui/icon-tile';
@@ -20,6 +21,7 @@ import { FormLayout } from '@/widgets/form-layout';
 export function EraseScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const lastBackupLabel = useLastBackupLabel();
   const recordCount = useData((state) => state.subscriptions.length);
   const [confirmationText, setConfirmationText] = useState('');
@@ -36,7 +38,7 @@ export function EraseScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title={t('erase.title')} onBack={() => navigation.goBack()} />
+      <StackHeader title={t('erase.title')} onBack={closeScreen} />
       <FormLayout
         footer={
           <Button

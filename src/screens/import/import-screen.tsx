@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useCloseScreen } from '@/features/use-close-screen';
 import { StatusPage } from '@/shared/ui/status-page';
 import { useImportFile } from '@/features/import/use-import-file';
 import { useTheme } from '@/shared/theme/use-theme';
@@ -18,6 +19,7 @@ import { ImportPreview } from './import-preview';
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation('importing');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { colors } = useTheme();
   const { state, isPicking, pickFile, finishImport } = useImportFile();
 
@@ -25,7 +27,7 @@ export function ImportScreen(): ReactElement {
     <Screen>
       <StackHeader
         title={t('title')}
-        onBack={() => navigation.goBack()}
+        onBack={closeScreen}
         right={
           state.step === 'previewing' && (
             <IconButton

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { calculateInsight } from '@/domain/spending/insights';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
@@ -16,14 +16,14 @@ import type { ScreenProps } from '@/screens/screen-props';
 export function InsightScreen({ route }: ScreenProps<'Insight'>): ReactElement {
   const { kind, currency } = route.params;
   const { t } = useTranslation('spending');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const subscriptions = useData((state) => state.subscriptions);
   const today = useData((state) => state.today);
   const insight = calculateInsight(kind, subscriptions, currency, today);
 
   return (
     <Screen>
-      <StackHeader title={t(`insights.${kind}.title`)} onBack={() => navigation.goBack()} />
+      <StackHeader title={t(`insights.${kind}.title`)} onBack={closeScreen} />
       <RecordList
         items={insight.items}
         getKey={({ subscription }) => subscription.id}

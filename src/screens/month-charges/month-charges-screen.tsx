@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import {
 } from '@/domain/calendar/billing-events';
 import { filterCharges } from '@/domain/calendar/charge-totals';
 import { getMonthRange } from '@/domain/iso-date';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { Screen } from '@/shared/ui/screen';
@@ -24,7 +24,7 @@ export function MonthChargesScreen({ route }: ScreenProps<'MonthCharges'>): Reac
   const { currency } = route.params;
   const { t } = useTranslation('spending');
   const { compareNames } = useFormatters();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const subscriptions = useData((state) => state.subscriptions);
   const today = useData((state) => state.today);
   const [monthStart, setMonthStart] = useState(route.params.monthStart);
@@ -33,10 +33,7 @@ export function MonthChargesScreen({ route }: ScreenProps<'MonthCharges'>): Reac
 
   return (
     <Screen>
-      <StackHeader
-        title={t('monthCharges.title', { currency })}
-        onBack={() => navigation.goBack()}
-      />
+      <StackHeader title={t('monthCharges.title', { currency })} onBack={closeScreen} />
       <RecordList
         items={charges}
         getKey={getBillingEventId}

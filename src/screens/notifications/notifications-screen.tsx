@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 
+import { useCloseScreen } from '@/features/use-close-screen';
 import { useWrite } from '@/features/use-write';
 import { ReminderBanner } from '@/widgets/reminder-banner';
 import { AppText } from '@/shared/ui/app-text';
@@ -20,6 +21,7 @@ import { PermissionCard } from './permission-card';
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const paddingBottom = useBottomPadding();
   const { runWrite } = useWrite();
   const hidesDetails = useData((state) => state.settings.hideNotificationDetails);
@@ -35,7 +37,7 @@ export function NotificationsScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title={t('title')} onBack={() => navigation.goBack()} />
+      <StackHeader title={t('title')} onBack={closeScreen} />
       <ScrollView contentContainerStyle={{ paddingBottom }}>
         <View className="gap-3 px-gutter">
           {warning === 'failed' && <ReminderBanner />}

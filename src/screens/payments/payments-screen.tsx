@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { sortPayments } from '@/domain/payments';
 import type { Subscription } from '@/domain/subscription';
 import { useDeletePayment } from '@/features/delete-payment/use-delete-payment';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { SIZES } from '@/shared/theme/tokens';
 import { AppText } from '@/shared/ui/app-text';
 import { EmptyState } from '@/shared/ui/empty-state';
@@ -25,13 +25,13 @@ interface PaymentListProps {
 
 export function PaymentsScreen({ route }: ScreenProps<'Payments'>): ReactElement {
   const { t } = useTranslation('detail');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const subscription = useSubscription(route.params.subscriptionId);
   if (!subscription) return <RecordNotFound />;
 
   return (
     <Screen>
-      <StackHeader title={t('payments.title')} onBack={() => navigation.goBack()} />
+      <StackHeader title={t('payments.title')} onBack={closeScreen} />
       <PaymentList subscription={subscription} />
     </Screen>
   );

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 
+import { useCloseScreen } from '@/features/use-close-screen';
 import { AppText } from '@/shared/ui/app-text';
 import { GradientCard } from '@/shared/ui/gradient-card';
 import type { IconName } from '@/shared/ui/icon';
@@ -53,12 +53,12 @@ function TopicRow({ topic }: TopicRowProps): ReactElement {
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const paddingBottom = useBottomPadding();
 
   return (
     <Screen>
-      <StackHeader title={t('privacy.title')} onBack={() => navigation.goBack()} />
+      <StackHeader title={t('privacy.title')} onBack={closeScreen} />
       <ScrollView contentContainerStyle={{ paddingBottom }}>
         <View className="gap-5 px-gutter">
           <GradientCard>

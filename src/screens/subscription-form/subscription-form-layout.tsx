@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewInstance } from 'react-native';
 import {
@@ -8,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 
 import type { FormFieldName } from '@/domain/form/form-schema';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { Screen } from '@/shared/ui/screen';
 import { ScreenFooter } from '@/shared/ui/screen-footer';
 import { StackHeader } from '@/shared/ui/stack-header';
@@ -37,7 +37,7 @@ export function SubscriptionFormLayout({
   onScrolled,
   children,
 }: SubscriptionFormLayoutProps): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const bottomPadding = useBottomPadding();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewInstance>(null);
@@ -53,7 +53,7 @@ export function SubscriptionFormLayout({
 
   return (
     <Screen>
-      <StackHeader title={title} backKind="close" onBack={() => navigation.goBack()} />
+      <StackHeader title={title} backKind="close" onBack={closeScreen} />
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={footerHeight + KEYBOARD_GAP}

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCloseScreen } from '@/features/use-close-screen';
 import { ReminderBanner } from '@/widgets/reminder-banner';
 import { SIZES } from '@/shared/theme/tokens';
 import { Banner } from '@/shared/ui/banner';
@@ -27,6 +28,7 @@ function renderListItem({ item }: { item: ReminderListItem }): ReactElement {
 export function UpcomingRemindersScreen(): ReactElement {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const paddingBottom = useBottomPadding();
   const reminders = useReminders((state) => state.upcomingReminders);
   const hasSchedulingFailed = useReminders((state) => state.hasSchedulingFailed);
@@ -38,7 +40,7 @@ export function UpcomingRemindersScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title={t('upcoming.title')} onBack={() => navigation.goBack()} />
+      <StackHeader title={t('upcoming.title')} onBack={closeScreen} />
       <FlashList
         data={createReminderListItems(reminders)}
         keyExtractor={({ key }) => key}

@@ -22,6 +22,7 @@ import {
   useSheetStackStore,
 } from './sheet-stack.store';
 import { hideToast } from './toast';
+import { suspendTouches } from './touch-guard';
 import { useAnnouncement } from './use-announcement';
 import { useBottomPadding } from './use-bottom-padding';
 
@@ -69,6 +70,7 @@ function PresentedSheet({
     const modal = modalRef.current;
     Keyboard.dismiss();
     hideToast();
+    suspendTouches();
     addOpenSheet(sheetId);
     modal?.present();
     return () => {

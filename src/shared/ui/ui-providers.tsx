@@ -9,6 +9,7 @@ import { ThemeProvider, type Appearance } from '@/shared/theme/theme-provider';
 
 import { useSheetStackStore } from './sheet-stack.store';
 import { ToastHost } from './toast-host';
+import { TouchGuard } from './touch-guard';
 
 interface UiProvidersProps {
   appearance: Appearance;
@@ -30,6 +31,7 @@ export function UiProviders({ appearance, children }: UiProvidersProps): ReactEl
               </View>
             </BottomSheetModalProvider>
             <ToastHost />
+            <TouchGuard />
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
