@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getStorageErrorCode } from '@/services/storage/storage-error';
+import type { LabeledAction } from '@/shared/ui/labeled-action';
 import { showToast } from '@/shared/ui/toast';
 
 interface Writer {
@@ -14,11 +15,12 @@ interface Writer {
 }
 
 /** Returns the function that tells the user why a write failed. */
-export function useWriteErrorToast(): (error: unknown) => void {
+export function useWriteErrorToast(): (error: unknown, action?: LabeledAction) => void {
   const { t } = useTranslation();
-  return (error) => {
+  return (error, action) => {
     const isFull = getStorageErrorCode(error) === 'full';
-    showToast({ tone: 'error', message: t(isFull ? 'errors.storageFull' : 'errors.saveFailed') });
+    const message = t(isFull ? 'errors.storageFull' : 'errors.saveFailed');
+    showToast({ tone: 'error', message, action });
   };
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChangeContext, Subscription } from '@/domain/subscription';
 import { useWriteErrorToast } from '@/features/use-write';
 import { playHaptic } from '@/shared/theme/haptics';
+import type { LabeledAction } from '@/shared/ui/labeled-action';
 import { showToast } from '@/shared/ui/toast';
 import { useAppContext } from '@/stores/app-context';
 
@@ -44,6 +45,21 @@ export function useUndoableChange(): (change: RecordChange) => Promise<void> {
     showToast({ tone: 'info', message: t(isUndone ? 'undone' : 'undoRefused') });
   }
 
+  /** The action runs once. The toast of a failed write offers a new one. */
+  function createUndoAction(revisions: readonly Revision[]): LabeledAction {
+    let hasRun = false;
+    return {
+      label: t('common:undo'),
+      onPress: () => {
+        if (hasRun) return;
+        hasRun = true;
+        undoRevisions(revisions).catch((error: unknown) =>
+          showWriteError(error, createUndoAction(revisions)),
+        );
+      },
+    };
+  }
+
   return async ({ subscriptions, transition, haptic, getMessage }) => {
     const revisions: Revision[] = [];
     await dataStore.getState().commit((data, context) => {
@@ -64,10 +80,7 @@ export function useUndoableChange(): (change: RecordChange) => Promise<void> {
     playHaptic(haptic);
     showToast({
       message: getMessage(firstRevision.after, revisions.length),
-      action: {
-        label: t('common:undo'),
-        onPress: () => void undoRevisions(revisions).catch(showWriteError),
-      },
+      action: createUndoAction(revisions),
     });
   };
 }
