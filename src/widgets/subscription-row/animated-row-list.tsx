@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -28,9 +28,12 @@ const CONTENT_STYLE = { paddingBottom: TAB_CONTENT_BOTTOM_PADDING };
 /** Otherwise the list would follow its first visible row when a renewal moves that row down. */
 const POSITION_MAINTENANCE = { disabled: true };
 
+/** A change behind another screen does not count: a hidden list has no layout to animate from. */
 function useHasRecentChange(): boolean {
   const subscriptions = useData((state) => state.subscriptions);
   const [settledSubscriptions, setSettledSubscriptions] = useState(subscriptions);
+  const isFocused = useIsFocused();
+  if (!isFocused && settledSubscriptions !== subscriptions) setSettledSubscriptions(subscriptions);
 
   useEffect(() => {
     if (settledSubscriptions === subscriptions) return;
