@@ -20,6 +20,17 @@ describe('CategoriesScreen', () => {
     expect(labels).toEqual(['École, Not used', 'Zoo, 1 subscription']);
   });
 
+  it('mounts a bounded number of rows at 5,000 categories', async () => {
+    const categories = Array.from({ length: 5000 }, (_, index) =>
+      buildCategory(`group-${index}`, `Group ${index}`),
+    );
+    await renderApp({ categories });
+
+    await openSettings(/^Categories,/);
+
+    expect(screen.getAllByRole('button', { name: /^Group/ }).length).toBeLessThan(40);
+  });
+
   it('offers to add a category when there is none', async () => {
     await renderApp({ categories: [] });
 
