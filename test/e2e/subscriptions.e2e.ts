@@ -101,3 +101,14 @@ testPreview(
     );
   },
 );
+
+testPreview('a press on the backdrop closes a sheet', DOZEN, async (page) => {
+  await openTab(page, 'Subscriptions');
+  await pressButton(page, /^Sort/);
+  await expectVisible(page.getByRole('dialog'));
+
+  await pressButton(page, 'Dismiss');
+
+  await expectVisible(page.getByRole('heading', { name: 'Subscriptions' }));
+  await expectHidden(page.getByRole('dialog'));
+});
