@@ -1,6 +1,7 @@
 import type { CurrencyCode } from './currency';
 import { groupBy } from './group-by';
 import type { ChangeContext, Payment, Subscription } from './subscription';
+import { getUpdateInstant } from './update-instant';
 
 export interface PaymentTotal {
   currency: CurrencyCode;
@@ -31,5 +32,5 @@ export function deletePayment(
   { now }: ChangeContext,
 ): Subscription {
   const payments = subscription.payments.filter((item) => item !== payment);
-  return { ...subscription, payments, updatedAt: now };
+  return { ...subscription, payments, updatedAt: getUpdateInstant(subscription, now) };
 }

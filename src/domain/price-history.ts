@@ -1,6 +1,7 @@
 import { isSameCycle } from './billing-cycle';
 import type { IsoDate } from './iso-date';
 import type { ChangeContext, PriceChange, PriceTerms, Subscription } from './subscription';
+import { getUpdateInstant } from './update-instant';
 
 /** The entry in effect on `date`. A date before every entry gets the first. */
 export function getPriceOn(priceHistory: readonly PriceChange[], date: IsoDate): PriceChange {
@@ -55,5 +56,8 @@ export function deletePriceChange(
 ): Subscription {
   const priceHistory = subscription.priceHistory.filter(({ id }) => id !== priceChangeId);
   if (priceHistory.length === 0) return subscription;
-  return syncCurrentPrice({ ...subscription, priceHistory, updatedAt: now }, today);
+  return syncCurrentPrice(
+    { ...subscription, priceHistory, updatedAt: getUpdateInstant(subscription, now) },
+    today,
+  );
 }

@@ -3,6 +3,7 @@ import { getFirstBilling, getFollowingBilling, type Billing } from './billing-pr
 import { getDayOfMonth, type IsoDate } from './iso-date';
 import { getNextBillingDate, isOverdue } from './key-date';
 import type { ChangeContext, Subscription } from './subscription';
+import { getUpdateInstant } from './update-instant';
 
 // Each transition returns its argument unchanged when the record's state does not allow it.
 
@@ -45,7 +46,7 @@ function payBillings(
     nextRenewal: billing.date,
     cancelDeadline: subscription.noticePeriod ? null : billing.deadline,
     payments,
-    updatedAt: now,
+    updatedAt: getUpdateInstant(subscription, now),
   };
 }
 
@@ -86,7 +87,7 @@ function activateFrom(subscription: Subscription, date: IsoDate, now: string): S
     anchorDay: getDayOfMonth(date),
     trialEnd: null,
     canceledAt: null,
-    updatedAt: now,
+    updatedAt: getUpdateInstant(subscription, now),
   };
 }
 
@@ -100,7 +101,12 @@ export function cancelSubscription(
   { now }: TransitionContext,
 ): Subscription {
   if (subscription.status === 'canceled') return subscription;
-  return { ...subscription, status: 'canceled', canceledAt: now, updatedAt: now };
+  return {
+    ...subscription,
+    status: 'canceled',
+    canceledAt: now,
+    updatedAt: getUpdateInstant(subscription, now),
+  };
 }
 
 /** `nextRenewal` must be today or later. A deadline that has passed is dropped. */

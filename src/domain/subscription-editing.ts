@@ -10,6 +10,7 @@ import {
 } from './price-history';
 import type { ChangeContext, PriceChange, Subscription } from './subscription';
 import type { SubscriptionInput } from './subscription-schema';
+import { getUpdateInstant } from './update-instant';
 
 type EnteredFields = Omit<SubscriptionInput, 'isTrial'> &
   Pick<Subscription, 'status' | 'anchorDay' | 'deadlineAnchorDay'>;
@@ -83,7 +84,7 @@ export function updateSubscription(
     anchorDay: isSameBillingDate ? subscription.anchorDay : fields.anchorDay,
     deadlineAnchorDay: isSameDeadline ? subscription.deadlineAnchorDay : fields.deadlineAnchorDay,
     priceHistory: updatePriceHistory(subscription, input, priceEffectiveFrom, context),
-    updatedAt: context.now,
+    updatedAt: getUpdateInstant(subscription, context.now),
   };
   return syncCurrentPrice(updated, context.today);
 }
