@@ -1,0 +1,35 @@
+import type { Page } from 'playwright-core';
+
+import { pressButton } from '../../scripts/page-actions';
+import { getRow } from '../../scripts/row-actions';
+import { expectHidden, expectVisible, testPreview } from './preview-test';
+
+const DOZEN = { sample: 'dozen', panel: 'hidden' } as const;
+const TAP_INTERVAL_MS = 100;
+
+/** Both taps go to the button's position, whatever is there by the second one. */
+async function doubleTapButton(page: Page, name: string) {
+  await page
+    .getByRole('button', { name, exact: true })
+    .last()
+    .click({ clickCount: 2, delay: TAP_INTERVAL_MS / 2 });
+}
+
+testPreview('a double tap on Save does not renew the record beneath', DOZEN, async (page) => {
+  await getRow(page, 'City Gym').click();
+  await pressButton(page, 'Edit');
+  await page.getByRole('textbox', { name: 'Price' }).fill('31');
+
+  await doubleTapButton(page, 'Save');
+
+  await expectVisible(page.getByText('Changes saved'));
+  await pressButton(page, 'Back');
+  await expectVisible(getRow(page, 'City Gym, Overdue by 2 days'));
+});
+
+testPreview('a double tap on + does not submit the form that it opens', DOZEN, async (page) => {
+  await doubleTapButton(page, 'Add subscription');
+
+  await page.getByRole('textbox', { name: 'Name' }).click();
+  await expectHidden(page.getByText('Enter a price.'));
+});

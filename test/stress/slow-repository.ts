@@ -1,0 +1,32 @@
+import { act } from '@testing-library/react-native';
+
+import { flushAsyncWork } from '@test/app/controls';
+import { InMemoryRepository } from '@test/storage/in-memory-repository';
+
+import type { DataChanges } from '@/domain/user-data';
+
+/** Holds writes between `pauseWrites` and `resumeWrites`. */
+export class SlowRepository extends InMemoryRepository {
+  /** The successful writes since `pauseWrites`. */
+  writeCount = 0;
+  private resumption = Promise.resolve();
+  private resume: () => void = () => undefined;
+
+  pauseWrites(): void {
+    this.writeCount = 0;
+    this.resumption = new Promise((resolve) => {
+      this.resume = resolve;
+    });
+  }
+
+  async resumeWrites(): Promise<void> {
+    await act(async () => this.resume());
+    await flushAsyncWork();
+  }
+
+  override async applyChanges(changes: DataChanges): Promise<void> {
+    await this.resumption;
+    await super.applyChanges(changes);
+    this.writeCount += 1;
+  }
+}
