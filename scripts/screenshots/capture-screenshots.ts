@@ -51,7 +51,12 @@ async function captureScreenshot(
 ): Promise<void> {
   const { scenario, size, colorScheme } = capture;
   const outputPath = path.join(flags.output, getFileName(capture));
-  const page = await createPhonePage(browser, { size, colorScheme, pixelRatio: 2 });
+  const page = await createPhonePage(browser, {
+    size,
+    colorScheme,
+    locale: scenario.locale,
+    pixelRatio: 2,
+  });
   try {
     await loadPreview(page, previewUrl, { panel: 'hidden', ...scenario.options });
     await scenario.prepare?.(page);

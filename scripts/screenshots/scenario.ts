@@ -6,6 +6,8 @@ import type { PreviewOptions } from '@dev/preview-options';
 export interface Scenario {
   name: string;
   options: PreviewOptions;
+  /** The device's locale. The default is en-GB. */
+  locale?: string;
   /** Also captured at 320×568. */
   isMain?: boolean;
   /** Drives the app from the Dashboard to the state. */

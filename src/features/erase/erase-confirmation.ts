@@ -1,6 +1,6 @@
-/** The same in every language. */
-export const ERASE_CONFIRMATION_WORD = 'ERASE';
+/** Accepted in every language, for keyboards that lack the letters of the translated word. */
+const LATIN_CONFIRMATION_WORD = 'ERASE';
 
-export function isEraseConfirmation(text: string): boolean {
-  return text.trim().toUpperCase() === ERASE_CONFIRMATION_WORD;
+export function isEraseConfirmation(text: string, confirmationWord: string): boolean {
+  return [confirmationWord, LATIN_CONFIRMATION_WORD].includes(text.trim().toUpperCase());
 }

@@ -21,7 +21,7 @@ export function DetailFooter({
   onPrimaryAction,
   onCancel,
 }: DetailFooterProps): ReactElement {
-  const { t } = useTranslation(['actions', 'common']);
+  const { t } = useTranslation('actions');
   const today = useData((state) => state.today);
   const [isReactivateSheetOpen, setIsReactivateSheetOpen] = useState(false);
   const action = getPrimaryAction(subscription, today);
@@ -30,12 +30,7 @@ export function DetailFooter({
   return (
     <ScreenFooter>
       {!isCanceled && action !== 'end' && (
-        <Button
-          variant="secondary"
-          label={t('common:cancel')}
-          onPress={onCancel}
-          className="grow"
-        />
+        <Button variant="secondary" label={t('cancel.label')} onPress={onCancel} className="grow" />
       )}
       {action && (
         <Button

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLastBackupLabel } from '@/features/backup/use-last-backup-label';
-import { ERASE_CONFIRMATION_WORD, isEraseConfirmation } from '@/features/erase/erase-confirmation';
+import { isEraseConfirmation } from '@/features/erase/erase-confirmation';
 import { useErase } from '@/features/erase/use-erase';
 import { useCloseScreen } from '@/features/use-close-screen';
 import { AppText } from '@/shared/ui/app-text';
@@ -25,7 +25,8 @@ export function EraseScreen(): ReactElement {
   const lastBackupLabel = useLastBackupLabel();
   const recordCount = useData((state) => state.subscriptions.length);
   const [confirmationText, setConfirmationText] = useState('');
-  const isConfirmed = isEraseConfirmation(confirmationText);
+  const confirmationWord = t('erase.confirmationWord');
+  const isConfirmed = isEraseConfirmation(confirmationText, confirmationWord);
   // A reset mounts the tabs afresh, which drops their search text and scroll positions.
   const { eraseAllData, isErasing } = useErase(() =>
     navigation.reset({ routes: [{ name: 'Tabs' }] }),
@@ -71,7 +72,7 @@ export function EraseScreen(): ReactElement {
           />
         </ListGroup>
         <TextField
-          label={t('erase.inputLabel', { word: ERASE_CONFIRMATION_WORD })}
+          label={t('erase.inputLabel', { word: confirmationWord })}
           value={confirmationText}
           onChangeText={setConfirmationText}
           autoCapitalize="characters"

@@ -6,7 +6,11 @@ import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/domain/language';
 
+import de from './locales/de.json';
 import { en } from './locales/en';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import ru from './locales/ru.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,7 +22,7 @@ declare module 'i18next' {
 const rootInstance = createInstance();
 
 void rootInstance.use(initReactI18next).init({
-  resources: { en },
+  resources: { en, de, es, fr, ru },
   lng: 'en',
   fallbackLng: 'en',
   ns: Object.keys(en),

@@ -2,7 +2,6 @@ import { render, screen } from '@testing-library/react-native';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
-import { getI18nInstance } from './i18n';
 import { LocalizationProvider } from './localization-provider';
 import { useFormatters } from './use-formatters';
 import { useLabels } from './use-labels';
@@ -27,7 +26,6 @@ it("follows the device's language", async () => {
 });
 
 it('re-renders a memoized child when the language changes', async () => {
-  getI18nInstance('de').addResource('de', 'common', 'save', 'Speichern');
   const child = <LocalizedText />;
   await render(<LocalizationProvider language="en">{child}</LocalizationProvider>);
 

@@ -14,6 +14,7 @@ export const actions = {
   undone: 'Change undone',
   undoRefused: 'Could not undo, because something has changed since.',
   cancel: {
+    label: 'Cancel',
     title: 'Mark {{name}} as canceled?',
     message:
       'This stops its reminders and takes it out of your totals. You still need to cancel with {{name}}.',

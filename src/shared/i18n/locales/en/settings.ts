@@ -132,6 +132,8 @@ export const settings = {
     backUp: 'Back up first',
     lastBackup: 'Last backup: {{when}}',
     filesNote: 'Backup files that you saved are not erased.',
+    // In capitals, and in the script of the language's keyboard.
+    confirmationWord: 'ERASE',
     inputLabel: 'Type {{word}} to confirm',
     confirm: 'Erase everything',
     erased: 'All data erased',
