@@ -6,7 +6,7 @@ import { sortByKey } from '../list/sort-by-key';
 import type { Subscription } from '../subscription';
 
 const SECTION_KINDS = ['overdue', 'trials', 'deadlines', 'dueSoon'] as const;
-const DUE_SOON_DAY_COUNT = 30;
+export const DUE_SOON_DAY_COUNT = 30;
 
 export type SectionKind = (typeof SECTION_KINDS)[number];
 

@@ -41,6 +41,20 @@ describe('the figures', () => {
   });
 });
 
+describe('a cancel deadline', () => {
+  it('gets a warning from 30 days before', async () => {
+    await renderDetail(buildSubscription({ cancelDeadline: '2027-02-10' }));
+
+    expect(screen.getByText('Cancel by Wednesday, February 10')).toBeOnTheScreen();
+  });
+
+  it('gets no warning while it is further ahead', async () => {
+    await renderDetail(buildSubscription({ cancelDeadline: '2027-02-11' }));
+
+    expect(screen.queryByText('Cancel by Thursday, February 11')).toBeNull();
+  });
+});
+
 describe('the price history', () => {
   it('describes the chart in words', async () => {
     await renderDetail(RISEN_PRICE);

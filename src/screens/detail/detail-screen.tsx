@@ -16,6 +16,7 @@ import { RecordNotFound } from '@/widgets/record-not-found';
 
 import { CatchUpBanner } from './catch-up-banner';
 import { CostCards } from './cost-cards';
+import { DeadlineBanner } from './deadline-banner';
 import { DetailFooter } from './detail-footer';
 import { FieldsCard } from './fields-card';
 import { HeroCard } from './hero-card';
@@ -68,6 +69,7 @@ export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement {
       />
       <ScrollView contentContainerClassName="gap-3 px-gutter pb-5">
         <HeroCard subscription={subscription} />
+        <DeadlineBanner subscription={subscription} />
         <CatchUpBanner subscription={subscription} onCatchUp={() => catchUp([subscription])} />
         <CostCards subscription={subscription} />
         <PriceHistoryCard subscription={subscription} />
