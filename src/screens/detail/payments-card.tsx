@@ -40,7 +40,7 @@ export function PaymentsCard({ subscription }: PaymentsCardProps): ReactElement 
 
   return (
     <Card hasPadding={false} className="px-4 py-1">
-      <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <AppText role="heading" weight="semibold">
           {t('payments.title')}
         </AppText>
