@@ -11,6 +11,7 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon } from './icon';
 import { hideToast, TOAST_TYPE, type ToastContent } from './toast';
+import { suspendTouches } from './touch-guard';
 import { useBottomPadding } from './use-bottom-padding';
 
 /** The height of a footer, or of the tab bar with its raised button, plus a margin. */
@@ -50,6 +51,7 @@ function renderToast({ isVisible, props }: ToastConfigParams<ToastContent>): Rea
             label={action.label}
             onPress={() => {
               hideToast();
+              suspendTouches();
               action.onPress();
             }}
           />
