@@ -23,6 +23,10 @@ export function isRecurringCycle(cycle: BillingCycle): cycle is RecurringCycle {
   return cycle.kind !== 'oneTime';
 }
 
+export function isDayBasedCycle({ kind }: BillingCycle): boolean {
+  return kind === 'weekly' || kind === 'customDays';
+}
+
 /** The day or month count of a custom cycle; null for the named cycles. */
 export function getCustomCount(cycle: BillingCycle): number | null {
   if (cycle.kind === 'customDays') return cycle.dayCount;

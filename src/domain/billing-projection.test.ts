@@ -37,6 +37,16 @@ describe('projectBillings', () => {
     expect(billings.map(({ price }) => price.priceMinor)).toEqual([1000, 1200]);
   });
 
+  it('starts an upcoming monthly cycle on the day that the weekly one reached', () => {
+    const subscription = editSubscription(
+      buildSubscription({ cycle: { kind: 'weekly' } }),
+      { priceMinor: 3000, cycle: { kind: 'monthly' } },
+      { priceEffectiveFrom: '2027-01-20' },
+    );
+
+    expect(projectDates(subscription, '2027-02-28').at(-1)).toBe('2027-02-23');
+  });
+
   it('applies the cycle of an upcoming price from its date on', () => {
     const subscription = editSubscription(
       buildSubscription(),

@@ -1,13 +1,22 @@
-import { addBillingCycle, isRecurringCycle, type BillingCycle } from './billing-cycle';
+import {
+  addBillingCycle,
+  isDayBasedCycle,
+  isRecurringCycle,
+  type BillingCycle,
+} from './billing-cycle';
 import { addDays, addMonths, getDayOfMonth, type IsoDate } from './iso-date';
 import { getNextBillingDate } from './key-date';
 import { getPriceOn } from './price-history';
 import type { NoticePeriod, PriceChange, Subscription } from './subscription';
 
+type AnchorDays = Pick<Subscription, 'anchorDay' | 'deadlineAnchorDay'>;
+
 export interface Billing {
   date: IsoDate;
   /** The cancel deadline while `date` is the next billing date. It may repeat across billings. */
   deadline: IsoDate | null;
+  /** The anchor days of `date` and `deadline`. */
+  anchorDays: AnchorDays;
   /** The price in effect on `date`. */
   price: PriceChange;
   /** The cycle that leads to the following billing. */
@@ -24,6 +33,7 @@ function createBilling(
   subscription: Subscription,
   date: IsoDate,
   fixedDeadline: IsoDate | null,
+  anchorDays: AnchorDays,
   today: IsoDate,
 ): Billing {
   const { noticePeriod, priceHistory } = subscription;
@@ -33,6 +43,7 @@ function createBilling(
   return {
     date,
     deadline: noticePeriod ? subtractNoticePeriod(date, noticePeriod) : fixedDeadline,
+    anchorDays,
     price,
     cycle,
     isExpiry: !isRecurringCycle(cycle),
@@ -42,22 +53,33 @@ function createBilling(
 /** The billing on the record's stored date. */
 export function getFirstBilling(subscription: Subscription, today: IsoDate): Billing {
   const date = getNextBillingDate(subscription);
-  return createBilling(subscription, date, subscription.cancelDeadline, today);
+  const { cancelDeadline, anchorDay, deadlineAnchorDay } = subscription;
+  return createBilling(subscription, date, cancelDeadline, { anchorDay, deadlineAnchorDay }, today);
 }
 
 /** The billing one cycle after `billing`, or null after an expiry. */
 export function getFollowingBilling(
   subscription: Subscription,
-  { date, deadline, cycle }: Billing,
+  { date, deadline, anchorDays, cycle }: Billing,
   today: IsoDate,
 ): Billing | null {
   if (!isRecurringCycle(cycle)) return null;
   const followingDeadline =
     deadline !== null && deadline <= date
-      ? addBillingCycle(deadline, cycle, subscription.deadlineAnchorDay ?? getDayOfMonth(deadline))
+      ? addBillingCycle(deadline, cycle, anchorDays.deadlineAnchorDay ?? getDayOfMonth(deadline))
       : deadline;
-  const followingDate = addBillingCycle(date, cycle, subscription.anchorDay);
-  return createBilling(subscription, followingDate, followingDeadline, today);
+  const followingDate = addBillingCycle(date, cycle, anchorDays.anchorDay);
+  // A day-based cycle leaves the anchor day behind, and a later monthly cycle must not return to it.
+  const followingAnchorDays = isDayBasedCycle(cycle)
+    ? {
+        anchorDay: getDayOfMonth(followingDate),
+        deadlineAnchorDay:
+          followingDeadline === null || subscription.noticePeriod
+            ? null
+            : getDayOfMonth(followingDeadline),
+      }
+    : anchorDays;
+  return createBilling(subscription, followingDate, followingDeadline, followingAnchorDays, today);
 }
 
 /**

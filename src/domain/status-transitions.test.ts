@@ -54,6 +54,23 @@ describe('markRenewed', () => {
     expect(renewedTwice.cancelDeadline).toBe('2027-03-31');
   });
 
+  describe('after a weekly plan has become monthly', () => {
+    const weekly = buildSubscription({
+      cycle: { kind: 'weekly' },
+      nextRenewal: '2027-01-13',
+      cancelDeadline: '2027-01-12',
+    });
+    const monthly = editSubscription(markRenewed(weekly, context), { cycle: { kind: 'monthly' } });
+
+    it('adds a month to the date that the weekly cycle reached', () => {
+      expect(markRenewed(monthly, context).nextRenewal).toBe('2027-02-20');
+    });
+
+    it('adds a month to the deadline that the weekly cycle reached', () => {
+      expect(markRenewed(monthly, context).cancelDeadline).toBe('2027-02-19');
+    });
+  });
+
   it('leaves a later deadline', () => {
     const subscription = buildSubscription({ cancelDeadline: '2027-06-01' });
 

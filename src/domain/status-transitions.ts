@@ -43,6 +43,7 @@ function payBillings(
   if (paidCount === 0) return subscription;
   return {
     ...subscription,
+    ...billing.anchorDays,
     nextRenewal: billing.date,
     cancelDeadline: subscription.noticePeriod ? null : billing.deadline,
     payments,
