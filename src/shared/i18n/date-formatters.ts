@@ -15,7 +15,7 @@ export interface DateFormatters {
   formatLongDate: (date: IsoDate, today: IsoDate) => string;
   /** "Tue 19 Jan", with the year when it differs from that of `today`. */
   formatWeekdayDate: (date: IsoDate, today: IsoDate) => string;
-  /** "January 2027" */
+  /** "January 2027", capitalized in every language, as it serves as a heading. */
   formatMonthYear: (date: IsoDate) => string;
   /** "January", "Jan" or "J" */
   formatMonth: (date: IsoDate, width: NameWidth) => string;
@@ -26,6 +26,10 @@ export interface DateFormatters {
 }
 
 const SUNDAY_TO_SATURDAY = [1, 2, 3, 4, 5, 6, 7].map((day) => `2023-01-0${day}`);
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
 
 export function createDateFormatters(
   localeTag: string,
@@ -80,7 +84,7 @@ export function createDateFormatters(
       day: 'numeric',
       month: 'short',
     }),
-    formatMonthYear: (date) => formatMonthYear(date),
+    formatMonthYear: (date) => capitalizeText(formatMonthYear(date)),
     formatMonth: createNameFormatter('month'),
     getWeekdayNames: (width) => SUNDAY_TO_SATURDAY.map((date) => formatWeekday(date, width)),
     formatTime: (time) => (uses24HourClock ? time : format12HourTime('2023-01-01', time)),

@@ -21,6 +21,12 @@ describe('dates', () => {
     expect(german.formatMonthYear('2027-03-01')).toBe('März 2027');
   });
 
+  it('capitalizes a month heading in a language with lower-case months', () => {
+    const french = createFormatters('fr', buildDeviceLocale());
+
+    expect(french.formatMonthYear('2027-03-01')).toBe('Mars 2027');
+  });
+
   it('uses the Gregorian year in a region with another calendar', () => {
     const formatters = createFormatters('en', buildDeviceLocale({ regionCode: 'TH' }));
 

@@ -66,9 +66,9 @@ describe.each(LANGUAGES)('%s', (language) => {
 });
 
 it.each([
-  [2, 'Продление через 2 дня'],
-  [11, 'Продление через 11 дней'],
-  [21, 'Продление через 21 день'],
+  [2, 'Через 2 дня'],
+  [11, 'Через 11 дней'],
+  [21, 'Через 21 день'],
 ])('declines a Russian countdown of %d days', (dayCount, expected) => {
   const { getCountdownText } = createLabels(createLocalization('ru', buildDeviceLocale()));
 
