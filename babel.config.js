@@ -2,5 +2,10 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    plugins: [
+      // react-native-element-dropdown imports `debounce` from the root of lodash, which tree
+      // shaking cannot split. This rewrites such imports to `lodash/debounce`.
+      ['import', { libraryName: 'lodash', libraryDirectory: '', camel2DashComponentName: false }],
+    ],
   };
 };

@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@gorhom',
   '@shopify/flash-list',
+  'make-plural',
   'nativewind',
   'standard-navigation',
   'uuid',
