@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   'expo',
   '@gorhom',
   '@shopify/flash-list',
-  'make-plural',
   'nativewind',
   'standard-navigation',
   'uuid',

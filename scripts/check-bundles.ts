@@ -12,6 +12,8 @@ const MAX_BUNDLE_BYTES = 5_000_000;
 const MAX_ASSET_BYTES = 2_000_000;
 /** Source maps list paths from the repository root, with a leading separator. */
 const DEVELOPMENT_SOURCE_PATTERN = /^[/\\](bench|dev|test)[/\\]/;
+/** A key of NativeWind's style data. Expo's tree shaking drops that data without an error. */
+const COMPILED_STYLES_KEY = '$compiled';
 
 const outputDirectory = process.argv[2] ?? 'dist';
 
@@ -38,6 +40,9 @@ function checkPlatform(platform: string, { bundle, assets }: PlatformExport): vo
 
   const assetByteCount = assets.reduce((sum, asset) => sum + getByteCount(asset.path), 0);
   checkSize(`${platform} fonts and images`, assetByteCount, MAX_ASSET_BYTES);
+
+  const bytecode = readFileSync(path.join(outputDirectory, bundle));
+  reportResult(bytecode.includes(COMPILED_STYLES_KEY), `${platform} compiled styles in the bundle`);
 
   const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));

@@ -1,5 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next needs to select plural forms.
-import './plural-rules-polyfill';
+import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n } from 'i18next';
 import { initReactI18next } from 'react-i18next';
