@@ -49,7 +49,7 @@ export function BackupCard(): ReactElement {
               onPress={() => exportBackup('save')}
             />
             <Button
-              variant="secondary"
+              variant="tinted"
               icon="share-outline"
               label={t('export.shareBackup')}
               isLoading={activeMethod === 'share'}

@@ -22,7 +22,6 @@ const SURFACE_CLASSES = {
   accent: 'border-raised bg-raised',
   warning: 'border-warning/30 bg-warning/10',
   danger: 'border-danger/30 bg-danger/10',
-  success: 'border-success/30 bg-success/10',
 };
 
 export function Banner({
@@ -50,7 +49,7 @@ export function Banner({
         <AppText variant="caption" tone={title === undefined ? 'foreground' : 'muted'}>
           {message}
         </AppText>
-        {action && <Button variant="text" size="compact" className="self-start" {...action} />}
+        {action && <Button variant="text" size="compact" align="start" {...action} />}
       </View>
     </View>
   );

@@ -14,6 +14,8 @@ interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   /** `compact` is a pill for headers, banners and cards. */
   size?: 'regular' | 'compact';
+  /** `start` lines a text button's label up with the text above it. */
+  align?: 'center' | 'start';
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -25,6 +27,7 @@ interface ButtonProps {
 const VARIANTS = {
   primary: { className: 'bg-accent', tone: 'onAccent' },
   secondary: { className: 'bg-raised', tone: 'foreground' },
+  tinted: { className: 'border border-accent/50 bg-accent/15', tone: 'accent' },
   danger: { className: 'bg-danger', tone: 'onAccent' },
   text: { className: undefined, tone: 'accent' },
   dangerText: { className: undefined, tone: 'danger' },
@@ -35,6 +38,7 @@ export function Button({
   onPress,
   variant = 'primary',
   size = 'regular',
+  align = 'center',
   icon,
   isLoading = false,
   isDisabled = false,
@@ -54,7 +58,8 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={onPress}
       className={joinClassNames(
-        'max-w-full flex-row items-center justify-center py-2 active:opacity-70',
+        'max-w-full flex-row items-center py-2 active:opacity-70',
+        align === 'center' ? 'justify-center' : 'justify-start self-start',
         isCompact ? 'min-h-touch gap-1.5 rounded-full' : 'min-h-field gap-2 rounded-field',
         fillClassName ? 'px-4' : 'min-w-touch',
         fillClassName,
@@ -70,7 +75,7 @@ export function Button({
         variant={isCompact ? 'caption' : 'control'}
         weight="semibold"
         tone={tone}
-        className="shrink text-center"
+        className={align === 'center' ? 'shrink text-center' : 'shrink'}
       >
         {label}
       </AppText>
