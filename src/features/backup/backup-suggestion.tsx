@@ -9,11 +9,7 @@ import { Banner } from '@/shared/ui/banner';
 import { IconButton } from '@/shared/ui/icon-button';
 import { useData } from '@/stores/app-context';
 
-interface BackupSuggestionProps {
-  className?: string;
-}
-
-export function BackupSuggestion({ className }: BackupSuggestionProps): ReactElement | null {
+export function BackupSuggestion(): ReactElement | null {
   const { t } = useTranslation('backup');
   const navigation = useNavigation();
   const { runWrite } = useWrite();
@@ -32,7 +28,7 @@ export function BackupSuggestion({ className }: BackupSuggestionProps): ReactEle
 
   if (!isSuggested) return null;
   return (
-    <View className={className}>
+    <View>
       <Banner
         icon="archive"
         title={t('suggestion.title')}

@@ -32,7 +32,7 @@ export function CsvExportRow(): ReactElement {
     const text = createCsvExport(data, { getCategoryName, decimalSeparator, timeZone });
     const name = `foredue-subscriptions-${today}.csv`;
     const status = await deliverFile({ name, mimeType: 'text/csv', text }, method);
-    if (status === 'saved') showToast({ tone: 'success', message: t('spreadsheet.saved') });
+    if (status === 'saved') showToast({ message: t('spreadsheet.saved') });
     setStep('idle');
   }
 

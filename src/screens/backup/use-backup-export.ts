@@ -48,7 +48,7 @@ export function useBackupExport(): BackupExporter {
   async function recordBackup(lastBackupAt: IsoInstant): Promise<void> {
     if (!(await runWrite(() => dataStore.getState().updateSettings({ lastBackupAt })))) return;
     playHaptic('success');
-    showToast({ tone: 'success', message: t('export.backupSaved') });
+    showToast({ message: t('export.backupSaved') });
   }
 
   async function deliverBackup(method: DeliveryMethod): Promise<void> {

@@ -9,7 +9,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { AppTextInput } from '@/shared/ui/app-text-input';
 import { FieldError } from '@/shared/ui/field-error';
 import { GradientCard } from '@/shared/ui/gradient-card';
-import { usePriceErrorText } from '@/widgets/currency-select/use-price-error-text';
+import { usePriceErrorText } from '@/widgets/use-price-error-text';
 
 import { CurrentTotal } from './current-total';
 

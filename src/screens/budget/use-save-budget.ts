@@ -25,7 +25,7 @@ export function useSaveBudget(currency: CurrencyCode): BudgetWriter {
       }));
       const isRemoved = budgetMinor === null;
       playHaptic(isRemoved ? 'warning' : 'success');
-      showToast({ tone: 'success', message: t(isRemoved ? 'budget.removed' : 'budget.saved') });
+      showToast({ message: t(isRemoved ? 'budget.removed' : 'budget.saved') });
     });
   }
 

@@ -86,7 +86,6 @@ export function PreviewSummary({
               ? t('columns.unrecognized', { count: unrecognizedCount })
               : t('columns.review')
           }
-          trailingIcon={showsColumns ? 'chevron-up' : 'chevron-down'}
           isExpanded={showsColumns}
           onPress={onToggleColumns}
         />

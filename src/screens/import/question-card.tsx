@@ -7,7 +7,7 @@ import type { ImportAnswers, ImportQuestion } from '@/domain/import/import-types
 import { AppText } from '@/shared/ui/app-text';
 import { Chip } from '@/shared/ui/chip';
 import { IconTile } from '@/shared/ui/icon-tile';
-import { CurrencySelect } from '@/widgets/currency-select/currency-select';
+import { CurrencySelect } from '@/widgets/currency-select';
 
 import { useQuestionContent } from './use-question-content';
 

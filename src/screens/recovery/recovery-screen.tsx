@@ -24,7 +24,7 @@ export function RecoveryScreen(): ReactElement {
 
   // The Dashboard replaces this screen as soon as the data is stored, so no result page shows.
   function announceRestore(): void {
-    showToast({ tone: 'success', message: t('result.replacedTitle') });
+    showToast({ message: t('result.replacedTitle') });
   }
 
   return isRestoring ? (

@@ -10,7 +10,7 @@ import type { IconName } from '@/shared/ui/icon';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow } from '@/shared/ui/list-row';
 import { useData } from '@/stores/app-context';
-import { CurrencySelect } from '@/widgets/currency-select/currency-select';
+import { CurrencySelect } from '@/widgets/currency-select';
 
 import { OptionSettingRow } from './option-setting-row';
 

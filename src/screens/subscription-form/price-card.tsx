@@ -10,10 +10,10 @@ import { AppTextInput } from '@/shared/ui/app-text-input';
 import { FieldError } from '@/shared/ui/field-error';
 import { GradientCard } from '@/shared/ui/gradient-card';
 import { useIsNarrowLayout } from '@/shared/ui/use-narrow-layout';
-import { CurrencySelect } from '@/widgets/currency-select/currency-select';
-import { usePriceErrorText } from '@/widgets/currency-select/use-price-error-text';
+import { usePriceErrorText } from '@/widgets/use-price-error-text';
 
 import { CostPreview } from './cost-preview';
+import { CurrencyPill } from './currency-pill';
 import { ScrollAnchor } from './scroll-anchor';
 import { useFormField } from './use-form-field';
 
@@ -54,7 +54,7 @@ export function PriceCard(): ReactElement {
             className={isNarrow ? 'min-h-[50px] w-full py-0' : 'min-h-[50px] flex-1 py-0'}
             style={{ fontSize: getPriceFontSize(priceText) }}
           />
-          <CurrencySelect variant="pill" value={currency} onChange={changeCurrency} />
+          <CurrencyPill currency={currency} onChange={changeCurrency} />
         </View>
         {errorText ? <FieldError message={errorText} /> : <CostPreview />}
       </GradientCard>

@@ -4,18 +4,13 @@ import { ScrollView, View, type ScrollViewInstance } from 'react-native';
 interface ChipRowProps {
   /** Names the group for screen readers. */
   label: string;
-  role?: 'tablist' | 'radiogroup' | 'group';
+  role: 'radiogroup' | 'group';
   scrollRef?: Ref<ScrollViewInstance>;
   children: ReactNode;
 }
 
 /** Scrolls from edge to edge of the screen. Its parent must have the side gutter. */
-export function ChipRow({
-  label,
-  role = 'tablist',
-  scrollRef,
-  children,
-}: ChipRowProps): ReactElement {
+export function ChipRow({ label, role, scrollRef, children }: ChipRowProps): ReactElement {
   return (
     <View className="-mx-gutter">
       <ScrollView

@@ -14,7 +14,7 @@ interface ChipProps {
   isSelected?: boolean;
   /** `solid` is for filters, `tinted` for choices in a form. */
   variant?: keyof typeof SELECTED_STYLES;
-  role?: 'button' | 'radio' | 'checkbox' | 'tab';
+  role?: 'button' | 'radio' | 'checkbox';
   /** Narrows the padding, for chips that share a row through `grow`. */
   isDense?: boolean;
   /** Replaces `label` for screen readers. Required for a chip with only an icon. */
@@ -52,8 +52,7 @@ export function Chip({
     <Pressable
       role={role}
       aria-label={ariaLabel ?? label}
-      aria-checked={role === 'radio' || role === 'checkbox' ? isSelected : undefined}
-      aria-selected={role === 'tab' ? isSelected : undefined}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={handlePress}
       className={joinClassNames('min-w-touch max-w-full py-1 active:opacity-70', className)}
     >

@@ -7,16 +7,14 @@ import { DatePickerSheet, type DatePickerOptions } from './date-picker-sheet';
 import { Field, type FieldProps } from './field';
 import { FieldButton } from './field-button';
 
-interface DateFieldProps extends FieldProps, DatePickerOptions {
+interface DateFieldProps extends Pick<FieldProps, 'label' | 'error' | 'hint'>, DatePickerOptions {
   placeholder?: string;
 }
 
 export function DateField({
   label,
-  isLabelHidden,
   error,
   hint,
-  className,
   placeholder,
   ...pickerOptions
 }: DateFieldProps): ReactElement {
@@ -27,13 +25,7 @@ export function DateField({
   const text = value ? formatDate(value) : (placeholder ?? t('calendar.pickDate'));
 
   return (
-    <Field
-      label={label}
-      isLabelHidden={isLabelHidden}
-      error={error}
-      hint={hint}
-      className={className}
-    >
+    <Field label={label} error={error} hint={hint}>
       <FieldButton
         icon="calendar-outline"
         text={text}

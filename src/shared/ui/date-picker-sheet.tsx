@@ -18,7 +18,6 @@ export interface DatePickerOptions {
   onClear?: () => void;
   quickChoices?: readonly { label: string; date: IsoDate }[];
   minDate?: IsoDate;
-  maxDate?: IsoDate;
 }
 
 interface DatePickerProps extends DatePickerOptions {
@@ -58,13 +57,10 @@ function DatePicker({
   onClose,
   quickChoices,
   minDate,
-  maxDate,
 }: DatePickerProps): ReactElement {
   const { t } = useTranslation('ui');
   const [month, setMonth] = useState(value ?? (minDate && minDate > today ? minDate : today));
-  const availableChoices = quickChoices?.filter(
-    ({ date }) => date >= (minDate ?? date) && date <= (maxDate ?? date),
-  );
+  const availableChoices = quickChoices?.filter(({ date }) => !minDate || date >= minDate);
 
   function selectDate(date: IsoDate): void {
     onClose();
@@ -94,7 +90,6 @@ function DatePicker({
           selectedDate={value}
           onSelectDate={selectDate}
           minDate={minDate}
-          maxDate={maxDate}
         />
       </View>
       {onClear && value !== null && (

@@ -13,8 +13,6 @@ interface IconTileProps {
   /** A #RRGGBB color that comes from data. Overrides `tone`. */
   color?: string;
   size?: number;
-  /** Fills the tile with the color instead of its tint. */
-  isSolid?: boolean;
   /** A glyph or monogram to show instead of `icon`. */
   children?: ReactNode;
 }
@@ -24,7 +22,6 @@ export function IconTile({
   tone = 'accent',
   color,
   size = SIZES.tile,
-  isSolid = false,
   children,
 }: IconTileProps): ReactElement {
   const { colors } = useTheme();
@@ -38,14 +35,10 @@ export function IconTile({
         width: size,
         height: size,
         borderRadius: (size * RADII.tile) / SIZES.tile,
-        backgroundColor: isSolid ? tileColor : applyOpacity(tileColor, TINT_OPACITY),
+        backgroundColor: applyOpacity(tileColor, TINT_OPACITY),
       }}
     >
-      {icon ? (
-        <Icon name={icon} size={Math.round(size / 2)} color={isSolid ? colors.white : tileColor} />
-      ) : (
-        children
-      )}
+      {icon ? <Icon name={icon} size={Math.round(size / 2)} color={tileColor} /> : children}
     </View>
   );
 }

@@ -21,7 +21,6 @@ export interface DayOptions {
   selectedDate: IsoDate | null;
   onSelectDate: (date: IsoDate) => void;
   minDate?: IsoDate;
-  maxDate?: IsoDate;
   markers?: Readonly<Record<IsoDate, DayMarker>>;
 }
 
@@ -47,10 +46,10 @@ export function MonthGridDay({ date: dateData }: MonthGridDayProps): ReactElemen
   if (!options || !dateData) return null;
 
   const date = dateData.dateString;
-  const { today, selectedDate, onSelectDate, minDate = date, maxDate = date, markers } = options;
+  const { today, selectedDate, onSelectDate, minDate, markers } = options;
   const marker = markers?.[date];
   const isSelected = date === selectedDate;
-  const isDisabled = date < minDate || date > maxDate;
+  const isDisabled = minDate !== undefined && date < minDate;
   const unselectedStyle = date === today ? DAY_STYLES.today : DAY_STYLES.regular;
   const { className, tone, weight } = isSelected ? DAY_STYLES.selected : unselectedStyle;
   const labelParts = [

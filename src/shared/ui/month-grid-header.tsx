@@ -13,7 +13,6 @@ export interface MonthGridHeaderProps {
   month: IsoDate;
   onMonthChange: (month: IsoDate) => void;
   minDate?: IsoDate;
-  maxDate?: IsoDate;
   hasYearSteps?: boolean;
 }
 
@@ -28,7 +27,6 @@ export function MonthGridHeader({
   month,
   onMonthChange,
   minDate,
-  maxDate,
   hasYearSteps = false,
 }: MonthGridHeaderProps): ReactElement {
   const { t } = useTranslation('ui');
@@ -40,8 +38,7 @@ export function MonthGridHeader({
   ];
 
   function clampDate(date: IsoDate): IsoDate {
-    if (minDate && date < minDate) return minDate;
-    return maxDate && date > maxDate ? maxDate : date;
+    return minDate && date < minDate ? minDate : date;
   }
 
   function renderStep(stepName: keyof typeof STEPS): ReactElement {

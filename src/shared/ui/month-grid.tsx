@@ -32,7 +32,6 @@ export function MonthGrid({
         month={month}
         onMonthChange={onMonthChange}
         minDate={dayOptions.minDate}
-        maxDate={dayOptions.maxDate}
         hasYearSteps={hasYearSteps}
       />
       <DayOptionsContext value={dayOptions}>

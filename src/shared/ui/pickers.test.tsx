@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LocalizationProvider } from '@/shared/i18n/localization-provider';
 
+import { Button } from './button';
 import { DateField } from './date-field';
 import { SelectField } from './select-field';
 import { UiProviders } from './ui-providers';
@@ -21,9 +22,15 @@ describe('SelectField', () => {
 
   async function openList(onChange = jest.fn()): Promise<void> {
     await renderField(
-      <SelectField label="Category" options={options} value="Music" onChange={onChange} />,
+      <SelectField
+        label="Category"
+        options={options}
+        value="Music"
+        onChange={onChange}
+        renderTrigger={(onPress) => <Button label="Open" onPress={onPress} />}
+      />,
     );
-    await pressButton('Category, Music');
+    await pressButton('Open');
   }
 
   it('reports the pressed option', async () => {

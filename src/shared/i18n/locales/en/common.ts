@@ -1,12 +1,8 @@
 export const common = {
   save: 'Save',
-  cancel: 'Cancel',
   delete: 'Delete',
   undo: 'Undo',
-  retry: 'Retry',
   done: 'Done',
-  close: 'Close',
-  back: 'Back',
   edit: 'Edit',
   errors: {
     storageFull: 'Could not save, free some space',

@@ -7,7 +7,6 @@ export const ui = {
   search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches. Check the spelling.',
-  select: 'Select',
   fieldWithValue: '{{label}}, {{value}}',
   addSubscription: 'Add subscription',
   calendar: {

@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { CURRENCY_CODES, type CurrencyCode } from '@/domain/currency';
 import { useLabels } from '@/shared/i18n/use-labels';
-import { SelectField } from '@/shared/ui/select-field';
+import { SelectField, type TriggerRenderer } from '@/shared/ui/select-field';
 import { useData } from '@/stores/app-context';
 
 interface CurrencySelectProps {
   value: CurrencyCode;
   onChange: (currency: CurrencyCode) => void;
-  variant?: 'field' | 'pill';
   /** Defaults to "Currency". */
   label?: string;
-  /** Replaces the trigger, for example with a `ListRow`. */
-  renderTrigger?: (openList: () => void) => ReactElement;
+  renderTrigger: TriggerRenderer;
 }
 
 export function CurrencySelect({ label, ...selectProps }: CurrencySelectProps): ReactElement {
