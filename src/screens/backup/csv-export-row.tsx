@@ -7,7 +7,6 @@ import { yieldToUi } from '@/features/yield-to-ui';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { useTheme } from '@/shared/theme/use-theme';
-import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
 import { ListRow } from '@/shared/ui/list-row';
 import { Sheet } from '@/shared/ui/sheet';
@@ -50,10 +49,8 @@ export function CsvExportRow(): ReactElement {
         isOpen={step === 'choosing'}
         onClose={() => setStep('idle')}
         title={t('spreadsheet.export')}
+        message={t('spreadsheet.exportMessage')}
       >
-        <AppText tone="muted" className="-mt-2">
-          {t('spreadsheet.exportMessage')}
-        </AppText>
         <View className="gap-2 pt-1">
           <Button icon="folder" label={t('export.save')} onPress={() => exportCsv('save')} />
           <Button

@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { RestoreFlow } from '@/features/backup/restore-flow';
 import { showToast } from '@/shared/ui/toast';
+import { useAndroidBack } from '@/shared/ui/use-android-back';
 
 import { RecoveryOptions } from './recovery-options';
 
@@ -13,14 +13,7 @@ export function RecoveryScreen(): ReactElement {
   const [isRestoring, setIsRestoring] = useState(false);
   const closeRestore = (): void => setIsRestoring(false);
 
-  useEffect(() => {
-    if (!isRestoring || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsRestoring(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isRestoring]);
+  useAndroidBack(closeRestore, isRestoring);
 
   // The Dashboard replaces this screen as soon as the data is stored, so no result page shows.
   function announceRestore(): void {

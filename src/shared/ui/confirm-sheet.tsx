@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from './app-text';
 import { Button } from './button';
 import { Sheet } from './sheet';
 
@@ -36,12 +35,7 @@ export function ConfirmSheet({
   const { t } = useTranslation('ui');
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-      {message !== undefined && (
-        <AppText tone="muted" className="-mt-2">
-          {message}
-        </AppText>
-      )}
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} message={message}>
       {children}
       <View className="flex-row flex-wrap gap-3 pt-1">
         <Button

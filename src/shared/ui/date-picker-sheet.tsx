@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { IsoDate } from '@/domain/iso-date';
 
-import { AppText } from './app-text';
 import { Button } from './button';
 import { Chip } from './chip';
 import { MonthGrid } from './month-grid';
@@ -38,12 +37,7 @@ export function DatePickerSheet({
   ...pickerProps
 }: DatePickerSheetProps): ReactElement {
   return (
-    <Sheet isOpen={isOpen} onClose={pickerProps.onClose} title={title}>
-      {message !== undefined && (
-        <AppText tone="muted" className="-mt-2">
-          {message}
-        </AppText>
-      )}
+    <Sheet isOpen={isOpen} onClose={pickerProps.onClose} title={title} message={message}>
       <DatePicker {...pickerProps} />
     </Sheet>
   );

@@ -1,14 +1,6 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import {
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useId, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHEET_ANIMATION_CONFIG } from '@/shared/theme/motion';
@@ -23,11 +15,13 @@ import {
 } from './sheet-stack.store';
 import { hideToast } from './toast';
 import { suspendTouches } from './touch-guard';
+import { useAndroidBack } from './use-android-back';
 import { useAnnouncement } from './use-announcement';
 import { useBottomPadding } from './use-bottom-padding';
 
 interface PresentedSheetProps {
   title: string;
+  message?: string;
   /** Called on a backdrop press, a swipe down and Android Back. It must set `isOpen` to false. */
   onClose: () => void;
   /** Turn off for content with its own vertical gesture. The handle still drags the sheet. */
@@ -47,7 +41,7 @@ const TOP_MARGIN = 12;
 
 /**
  * Renders `children` in the portal of `UiProviders`, so they see only the contexts above it. Each
- * opening mounts a new modal, and a closing one keeps its last content while it slides out.
+ * opening mounts a new modal, and a closing one keeps its last content during the exit animation.
  */
 export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
   return isOpen ? <PresentedSheet {...sheetProps} /> : null;
@@ -55,6 +49,7 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | nul
 
 function PresentedSheet({
   title,
+  message,
   onClose,
   isContentDraggable = true,
   children,
@@ -62,8 +57,8 @@ function PresentedSheet({
   const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  const requestClose = useEffectEvent(onClose);
   useAnnouncement(title);
+  useAndroidBack(onClose);
 
   // A layout effect, so that `dismiss` runs before the library unmounts its portal.
   useLayoutEffect(() => {
@@ -78,15 +73,6 @@ function PresentedSheet({
       modal?.dismiss();
     };
   }, [sheetId]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 
   function handleDismiss(): void {
     // A modal that the parent closed reports it late, when the parent may have opened another.
@@ -110,7 +96,7 @@ function PresentedSheet({
       accessibilityLabel={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetContent sheetId={sheetId} title={title} onClose={onClose}>
+        <SheetContent sheetId={sheetId} title={title} message={message} onClose={onClose}>
           {children}
         </SheetContent>
       </BottomSheetScrollView>
@@ -118,7 +104,13 @@ function PresentedSheet({
   );
 }
 
-function SheetContent({ sheetId, title, onClose, children }: SheetContentProps): ReactElement {
+function SheetContent({
+  sheetId,
+  title,
+  message,
+  onClose,
+  children,
+}: SheetContentProps): ReactElement {
   const paddingBottom = useBottomPadding();
   // A covered or closing sheet takes no input, so a double tap cannot confirm twice.
   const isTopmost = useSheetStackStore(({ sheetIds }) => sheetIds.at(-1) === sheetId);
@@ -136,6 +128,11 @@ function SheetContent({ sheetId, title, onClose, children }: SheetContentProps):
       <AppText role="heading" variant="headline">
         {title}
       </AppText>
+      {message !== undefined && (
+        <AppText tone="muted" className="-mt-2">
+          {message}
+        </AppText>
+      )}
       {children}
     </View>
   );
