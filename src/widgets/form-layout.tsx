@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 import { ScreenFooter } from '@/shared/ui/screen-footer';
 import { useBottomPadding } from '@/shared/ui/use-bottom-padding';
@@ -8,6 +12,7 @@ import { useBottomPadding } from '@/shared/ui/use-bottom-padding';
 interface FormLayoutProps {
   /** The children of a `ScreenFooter`. */
   footer: ReactNode;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -16,7 +21,7 @@ const INPUT_CLEARANCE = 44;
 const KEYBOARD_GAP = 12;
 
 /** Scrolling fields and a footer, which both stay clear of the keyboard. */
-export function FormLayout({ footer, children }: FormLayoutProps): ReactElement {
+export function FormLayout({ footer, scrollViewRef, children }: FormLayoutProps): ReactElement {
   // The keyboard covers the system bar, so the footer needs no inset above it.
   const hiddenPadding = useBottomPadding() - KEYBOARD_GAP;
   const [footerHeight, setFooterHeight] = useState(0);
@@ -24,8 +29,10 @@ export function FormLayout({ footer, children }: FormLayoutProps): ReactElement 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight - hiddenPadding + INPUT_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
       >
         <View className="gap-4 px-gutter pb-5">{children}</View>
       </KeyboardAwareScrollView>

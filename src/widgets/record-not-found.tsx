@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCloseScreen } from '@/features/use-close-screen';
-import { EmptyState } from '@/shared/ui/empty-state';
+import { Button } from '@/shared/ui/button';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
+import { StatusPage } from '@/shared/ui/status-page';
 
 /** The whole screen of a route whose record no longer exists. */
 export function RecordNotFound(): ReactElement {
@@ -14,13 +15,9 @@ export function RecordNotFound(): ReactElement {
   return (
     <Screen>
       <StackHeader onBack={closeScreen} />
-      <EmptyState
-        icon="search"
-        title={t('notFound.title')}
-        message={t('notFound.message')}
-        action={{ label: t('notFound.action'), onPress: closeScreen }}
-        className="mb-24 px-gutter"
-      />
+      <StatusPage icon="search" title={t('notFound.title')} message={t('notFound.message')}>
+        <Button label={t('notFound.action')} onPress={closeScreen} />
+      </StatusPage>
     </Screen>
   );
 }

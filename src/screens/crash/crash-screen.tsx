@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
-import { EmptyState } from '@/shared/ui/empty-state';
+import { Button } from '@/shared/ui/button';
 import { Screen } from '@/shared/ui/screen';
+import { StatusPage } from '@/shared/ui/status-page';
 
 interface CrashScreenProps {
   onRetry: () => void;
@@ -14,14 +14,9 @@ export function CrashScreen({ onRetry }: CrashScreenProps): ReactElement {
 
   return (
     <Screen>
-      <ScrollView contentContainerClassName="grow px-gutter">
-        <EmptyState
-          icon="warning"
-          title={t('crash.title')}
-          message={t('crash.message')}
-          action={{ label: t('crash.action'), icon: 'refresh', onPress: onRetry }}
-        />
-      </ScrollView>
+      <StatusPage icon="warning" title={t('crash.title')} message={t('crash.message')}>
+        <Button icon="refresh" label={t('crash.action')} onPress={onRetry} />
+      </StatusPage>
     </Screen>
   );
 }

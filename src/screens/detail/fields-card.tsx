@@ -10,8 +10,9 @@ import { getZonedDate } from '@/domain/time-zone';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { AppText } from '@/shared/ui/app-text';
-import { Card } from '@/shared/ui/card';
 import { useData } from '@/stores/app-context';
+
+import { TitledCard } from './titled-card';
 
 interface FieldsCardProps {
   subscription: Subscription;
@@ -50,10 +51,7 @@ export function FieldsCard({ subscription }: FieldsCardProps): ReactElement {
   ].filter(({ value }) => value);
 
   return (
-    <Card hasPadding={false} className="px-4 pb-1">
-      <AppText role="heading" weight="semibold" className="pb-3 pt-4">
-        {t('fields.title')}
-      </AppText>
+    <TitledCard title={t('fields.title')}>
       {fields.map(({ label, value }) => (
         <View
           key={label}
@@ -67,6 +65,6 @@ export function FieldsCard({ subscription }: FieldsCardProps): ReactElement {
           </AppText>
         </View>
       ))}
-    </Card>
+    </TitledCard>
   );
 }

@@ -7,13 +7,12 @@ import { sortPayments } from '@/domain/payments';
 import { canRenew } from '@/domain/status-transitions';
 import type { Subscription } from '@/domain/subscription';
 import { useDeletePayment } from '@/features/delete-payment/use-delete-payment';
-import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
-import { Card } from '@/shared/ui/card';
 import { PaidSoFar } from '@/widgets/paid-so-far';
 import { PaymentRow } from '@/widgets/payment-row';
 
 import { NoticeCard } from './notice-card';
+import { TitledCard } from './titled-card';
 
 interface PaymentsCardProps {
   subscription: Subscription;
@@ -39,27 +38,27 @@ export function PaymentsCard({ subscription }: PaymentsCardProps): ReactElement 
   }
 
   return (
-    <Card hasPadding={false} className="px-4 py-1">
-      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
-        <AppText role="heading" weight="semibold">
-          {t('payments.title')}
-        </AppText>
-        {payments.length > MAX_ROW_COUNT && (
+    <TitledCard
+      title={t('payments.title')}
+      accessory={
+        payments.length > MAX_ROW_COUNT && (
           <Button
             variant="text"
             size="compact"
             label={t('payments.seeAll')}
             aria-label={t('payments.seeAllLabel')}
             onPress={() => navigation.navigate('Payments', { subscriptionId: subscription.id })}
+            className="-my-3"
           />
-        )}
-      </View>
+        )
+      }
+    >
       <View className="pb-3">
         <PaidSoFar subscription={subscription} size="secondary" />
       </View>
       {payments.slice(0, MAX_ROW_COUNT).map((payment, index) => (
         <PaymentRow key={index} payment={payment} onRemove={deletePayment} />
       ))}
-    </Card>
+    </TitledCard>
   );
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { isSameCycle } from '@/domain/billing-cycle';
 import { calculatePriceTrend, listPriceEntries, type PriceEntry } from '@/domain/price-timeline';
@@ -12,13 +11,13 @@ import { useLabels } from '@/shared/i18n/use-labels';
 import { AppText } from '@/shared/ui/app-text';
 import { Badge } from '@/shared/ui/badge';
 import { Button } from '@/shared/ui/button';
-import { Card } from '@/shared/ui/card';
 import type { LabeledAction } from '@/shared/ui/labeled-action';
 import { useData } from '@/stores/app-context';
 import { AmountEntryRow } from '@/widgets/amount-entry-row';
 
 import { PriceChart } from './price-chart';
 import { PriceTrendBadge } from './price-trend-badge';
+import { TitledCard } from './titled-card';
 
 interface PriceHistoryCardProps {
   subscription: Subscription;
@@ -54,18 +53,18 @@ export function PriceHistoryCard({ subscription }: PriceHistoryCardProps): React
   }
 
   return (
-    <Card hasPadding={false} className="px-4 pb-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pb-3 pt-4">
-        <AppText role="heading" weight="semibold">
-          {t('history.title')}
-        </AppText>
-        {trend && <PriceTrendBadge trend={trend} today={today} />}
-        {!hasChanges && (
+    <TitledCard
+      title={t('history.title')}
+      accessory={
+        hasChanges ? (
+          trend && <PriceTrendBadge trend={trend} today={today} />
+        ) : (
           <AppText variant="caption" tone="muted">
             {t('history.unchanged')}
           </AppText>
-        )}
-      </View>
+        )
+      }
+    >
       {hasChanges && <PriceChart entries={entries.slice(-MAX_POINT_COUNT)} />}
       {visibleEntries.map((entry) => (
         <AmountEntryRow
@@ -93,6 +92,6 @@ export function PriceHistoryCard({ subscription }: PriceHistoryCardProps): React
           onClose={() => setRecordToConfirm(null)}
         />
       )}
-    </Card>
+    </TitledCard>
   );
 }

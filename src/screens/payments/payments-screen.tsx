@@ -8,10 +8,10 @@ import { useDeletePayment } from '@/features/delete-payment/use-delete-payment';
 import { useCloseScreen } from '@/features/use-close-screen';
 import { SIZES } from '@/shared/theme/tokens';
 import { AppText } from '@/shared/ui/app-text';
-import { EmptyState } from '@/shared/ui/empty-state';
 import { GradientCard } from '@/shared/ui/gradient-card';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
+import { StatusPage } from '@/shared/ui/status-page';
 import { useBottomPadding } from '@/shared/ui/use-bottom-padding';
 import { useSubscription } from '@/stores/app-context';
 import { PaidSoFar } from '@/widgets/paid-so-far';
@@ -44,11 +44,10 @@ function PaymentList({ subscription }: PaymentListProps): ReactElement {
 
   if (subscription.payments.length === 0) {
     return (
-      <EmptyState
+      <StatusPage
         icon="receipt"
         title={t('payments.emptyTitle')}
         message={t('payments.emptyMessage')}
-        className="mb-24 px-gutter"
       />
     );
   }

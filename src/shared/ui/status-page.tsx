@@ -13,7 +13,7 @@ interface StatusPageProps {
   tone?: Tone;
   title: string;
   message?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A centered message with its actions, which scrolls on a small phone and with large text. */
