@@ -11,7 +11,7 @@ import { SectionHeader } from '@/shared/ui/section-header';
 import { StackHeader } from '@/shared/ui/stack-header';
 import { useData } from '@/stores/app-context';
 import { BillingEventRow } from '@/widgets/billing-event-row/billing-event-row';
-import { RecordList } from '@/widgets/record-list/record-list';
+import { ScreenList } from '@/widgets/screen-list';
 
 import { EmptyDay } from './empty-day';
 import { EventGrid } from './event-grid';
@@ -42,7 +42,7 @@ export function CalendarScreen(): ReactElement {
           />
         }
       />
-      <RecordList
+      <ScreenList
         items={dayEvents}
         getKey={getBillingEventId}
         renderRow={(event) => <BillingEventRow event={event} />}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,13 +6,12 @@ import { groupBy } from '@/domain/group-by';
 import { useCloseScreen } from '@/features/use-close-screen';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
-import { SIZES } from '@/shared/theme/tokens';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
-import { useBottomPadding } from '@/shared/ui/use-bottom-padding';
 import { useData } from '@/stores/app-context';
+import { ScreenList } from '@/widgets/screen-list';
 
 import { CategoryRow } from './category-row';
 
@@ -21,7 +19,6 @@ export function CategoriesScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const paddingBottom = useBottomPadding();
   const { compareNames } = useFormatters();
   const { getCategoryName } = useLabels();
   const categories = useData((state) => state.categories);
@@ -48,16 +45,13 @@ export function CategoriesScreen(): ReactElement {
         onBack={closeScreen}
         right={rows.length > 0 && <IconButton {...addAction} tone="accent" />}
       />
-      <FlashList
-        data={rows}
-        keyExtractor={({ category }) => category.id}
-        renderItem={({ item }) => (
-          <CategoryRow category={item.category} recordCount={item.recordCount} />
+      <ScreenList
+        items={rows}
+        getKey={({ category }) => category.id}
+        renderRow={({ category, recordCount }) => (
+          <CategoryRow category={category} recordCount={recordCount} />
         )}
-        // Otherwise a category that sorts first is added above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: SIZES.gutter, paddingBottom }}
-        ListEmptyComponent={
+        emptyState={
           <EmptyState
             icon="pricetags"
             title={t('categories.emptyTitle')}

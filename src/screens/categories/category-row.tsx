@@ -19,7 +19,7 @@ export function CategoryRow({ category, recordCount }: CategoryRowProps): ReactE
   const { getCategoryName } = useLabels();
 
   return (
-    <View className="mb-2 overflow-hidden rounded-row border border-border bg-card">
+    <View className="overflow-hidden rounded-row border border-border bg-card">
       <ListRow
         icon={getCategoryIconName(category)}
         iconColor={category.color}

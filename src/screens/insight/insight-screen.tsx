@@ -10,8 +10,8 @@ import { StackHeader } from '@/shared/ui/stack-header';
 import { useData } from '@/stores/app-context';
 import { InsightRow } from '@/widgets/insight/insight-row';
 import { INSIGHT_STYLES, InsightSummary } from '@/widgets/insight/insight-summary';
-import { RecordList } from '@/widgets/record-list/record-list';
 import type { ScreenProps } from '@/screens/screen-props';
+import { ScreenList } from '@/widgets/screen-list';
 
 export function InsightScreen({ route }: ScreenProps<'Insight'>): ReactElement {
   const { kind, currency } = route.params;
@@ -24,7 +24,7 @@ export function InsightScreen({ route }: ScreenProps<'Insight'>): ReactElement {
   return (
     <Screen>
       <StackHeader title={t(`insights.${kind}.title`)} onBack={closeScreen} />
-      <RecordList
+      <ScreenList
         items={insight.items}
         getKey={({ subscription }) => subscription.id}
         renderRow={(item) => <InsightRow kind={kind} item={item} />}

@@ -15,10 +15,10 @@ import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
 import { useData } from '@/stores/app-context';
 import { BillingEventRow } from '@/widgets/billing-event-row/billing-event-row';
-import { RecordList } from '@/widgets/record-list/record-list';
 
 import { MonthSummary } from './month-summary';
 import type { ScreenProps } from '@/screens/screen-props';
+import { ScreenList } from '@/widgets/screen-list';
 
 export function MonthChargesScreen({ route }: ScreenProps<'MonthCharges'>): ReactElement {
   const { currency } = route.params;
@@ -34,7 +34,7 @@ export function MonthChargesScreen({ route }: ScreenProps<'MonthCharges'>): Reac
   return (
     <Screen>
       <StackHeader title={t('monthCharges.title', { currency })} onBack={closeScreen} />
-      <RecordList
+      <ScreenList
         items={charges}
         getKey={getBillingEventId}
         renderRow={(event) => <BillingEventRow event={event} />}

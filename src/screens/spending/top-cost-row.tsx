@@ -5,7 +5,7 @@ import type { RecordCost } from '@/domain/spending/cost-breakdown';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { useCategory } from '@/stores/app-context';
-import { RecordLinkRow } from '@/widgets/record-list/record-link-row';
+import { RecordLinkRow } from '@/widgets/record-link-row';
 
 interface TopCostRowProps {
   cost: RecordCost;

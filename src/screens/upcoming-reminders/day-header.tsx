@@ -21,7 +21,7 @@ export function DayHeader({ date }: DayHeaderProps): ReactElement {
   }
 
   return (
-    <AppText role="heading" variant="label" className="px-1 pb-2 pt-2.5">
+    <AppText role="heading" variant="label" className="px-1 pt-2.5">
       {getTitle()}
     </AppText>
   );

@@ -36,7 +36,7 @@ export function ReminderRow({ reminder }: ReminderRowProps): ReactElement {
       role="button"
       aria-label={t('upcoming.rowLabel', { name, event, date: formatLongDate(date, today), time })}
       onPress={() => navigation.navigate('Detail', { subscriptionId })}
-      className="mb-2 flex-row items-center gap-3 rounded-row border border-border bg-card px-3.5 py-2.5 active:bg-raised"
+      className="flex-row items-center gap-3 rounded-row border border-border bg-card px-3.5 py-2.5 active:bg-raised"
     >
       {!isNarrow && <ServiceIcon name={name} serviceId={serviceId} category={category} />}
       <View className="flex-1">

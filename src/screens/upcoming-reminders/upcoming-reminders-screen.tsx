@@ -1,23 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCloseScreen } from '@/features/use-close-screen';
 import { ReminderBanner } from '@/widgets/reminder-banner';
-import { SIZES } from '@/shared/theme/tokens';
 import { Banner } from '@/shared/ui/banner';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
-import { useBottomPadding } from '@/shared/ui/use-bottom-padding';
 import { useReminders } from '@/stores/app-context';
+import { ScreenList } from '@/widgets/screen-list';
 
 import { DayHeader } from './day-header';
 import { createReminderListItems, type ReminderListItem } from './reminder-list-items';
 import { ReminderRow } from './reminder-row';
 
-function renderListItem({ item }: { item: ReminderListItem }): ReactElement {
+function renderListItem(item: ReminderListItem): ReactElement {
   return item.type === 'day' ? (
     <DayHeader date={item.date} />
   ) : (
@@ -29,7 +27,6 @@ export function UpcomingRemindersScreen(): ReactElement {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const paddingBottom = useBottomPadding();
   const reminders = useReminders((state) => state.upcomingReminders);
   const hasSchedulingFailed = useReminders((state) => state.hasSchedulingFailed);
   const addAction = {
@@ -41,15 +38,13 @@ export function UpcomingRemindersScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title={t('upcoming.title')} onBack={closeScreen} />
-      <FlashList
-        data={createReminderListItems(reminders)}
-        keyExtractor={({ key }) => key}
+      <ScreenList
+        items={createReminderListItems(reminders)}
+        getKey={({ key }) => key}
         getItemType={({ type }) => type}
-        renderItem={renderListItem}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: SIZES.gutter, paddingBottom }}
-        ListHeaderComponent={ReminderBanner}
-        ListEmptyComponent={
+        renderRow={renderListItem}
+        header={<ReminderBanner />}
+        emptyState={
           <EmptyState
             icon="notifications"
             title={t('upcoming.emptyTitle')}
@@ -58,7 +53,7 @@ export function UpcomingRemindersScreen(): ReactElement {
             className="mt-16"
           />
         }
-        ListFooterComponent={
+        footer={
           reminders.length === 0 ? null : (
             <Banner
               icon="refresh"

@@ -6,7 +6,7 @@ import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import type { Tone } from '@/shared/theme/tokens';
 import { useData } from '@/stores/app-context';
-import { RecordLinkRow } from '@/widgets/record-list/record-link-row';
+import { RecordLinkRow } from '@/widgets/record-link-row';
 
 interface BillingEventRowProps {
   event: BillingEvent;

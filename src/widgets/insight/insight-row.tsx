@@ -6,7 +6,7 @@ import type { InsightItem, InsightKind } from '@/domain/spending/insights';
 import type { PriceTerms } from '@/domain/subscription';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
-import { RecordLinkRow } from '@/widgets/record-list/record-link-row';
+import { RecordLinkRow } from '@/widgets/record-link-row';
 
 interface InsightRowProps {
   kind: InsightKind;
