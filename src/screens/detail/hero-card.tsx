@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getCountdownProgress } from '@/domain/countdown-progress';
 import type { IsoInstant } from '@/domain/iso-date';
@@ -14,6 +14,7 @@ import { AppText } from '@/shared/ui/app-text';
 import { GradientCard } from '@/shared/ui/gradient-card';
 import { ServiceIcon } from '@/shared/ui/service-icon';
 import { useIsNarrowLayout } from '@/shared/ui/use-narrow-layout';
+import { useScaledWidth } from '@/shared/ui/use-scaled-width';
 import { useCategory, useData } from '@/stores/app-context';
 import { getCountdownTone } from '@/widgets/countdown-tone';
 
@@ -76,8 +77,7 @@ function CountdownSummary({ subscription }: HeroCardProps): ReactElement {
   const countdown = getCountdown(subscription, today);
   const countdownTone = getCountdownTone(countdown);
   const tone = countdownTone === 'muted' ? 'accent' : countdownTone;
-  const { width, fontScale } = useWindowDimensions();
-  const isPriceBesideRing = width / fontScale >= MIN_WIDTH_FOR_PRICE_BESIDE_RING;
+  const isPriceBesideRing = useScaledWidth() >= MIN_WIDTH_FOR_PRICE_BESIDE_RING;
   const price = (
     <Amount amountMinor={subscription.priceMinor} currency={subscription.currency} size="hero" />
   );

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useScaledWidth } from '@/shared/ui/use-scaled-width';
 
 interface FieldPairProps {
   left: ReactElement;
@@ -11,8 +13,7 @@ const MIN_ROW_WIDTH = 380;
 
 /** Two fields side by side, or stacked on a narrow screen and with large text. */
 export function FieldPair({ left, right }: FieldPairProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_WIDTH;
+  const isRow = useScaledWidth() >= MIN_ROW_WIDTH;
 
   return (
     <View className={isRow ? 'flex-row gap-3' : 'gap-3'}>

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { LIST_SORTS, type ListSort } from '@/domain/list/list-sort';
 import { Button } from '@/shared/ui/button';
 import { IconButton } from '@/shared/ui/icon-button';
 import { OptionSheet } from '@/shared/ui/option-sheet';
+import { useScaledWidth } from '@/shared/ui/use-scaled-width';
 
 interface SortButtonProps {
   sort: ListSort;
@@ -19,14 +19,14 @@ const MIN_WIDTH_FOR_LABEL = 375;
 export function SortButton({ sort, onChange }: SortButtonProps): ReactElement {
   const { t } = useTranslation('list');
   const [isOpen, setIsOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
+  const isIconOnly = useScaledWidth() < MIN_WIDTH_FOR_LABEL;
   const label = t(`sorts.${sort}`);
   const accessibleLabel = t('sortButton', { sort: label });
   const openSheet = (): void => setIsOpen(true);
 
   return (
     <>
-      {width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+      {isIconOnly ? (
         <IconButton icon="swap-vertical" label={accessibleLabel} onPress={openSheet} />
       ) : (
         <Button

@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { playHaptic } from '@/shared/theme/haptics';
 import type { Tone } from '@/shared/theme/tokens';
 
 import { AppText } from './app-text';
 import { joinClassNames } from './class-names';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
-import { Toggle } from './toggle';
+import { SwitchRow } from './switch-row';
 import { useIsNarrowLayout } from './use-narrow-layout';
 
 interface RowContentProps {
@@ -105,21 +104,14 @@ export function ListSwitchRow({
   onChange,
   ...contentProps
 }: ListSwitchRowProps): ReactElement {
-  function handlePress(): void {
-    playHaptic('light');
-    onChange(!isOn);
-  }
-
   return (
-    <Pressable
-      role="switch"
-      aria-label={getSpokenLabel(contentProps)}
-      aria-checked={isOn}
-      onPress={handlePress}
+    <SwitchRow
+      label={getSpokenLabel(contentProps)}
+      isOn={isOn}
+      onChange={onChange}
       className={joinClassNames(ROW_CLASSES, 'active:bg-raised')}
     >
       <RowContent {...contentProps} />
-      <Toggle isOn={isOn} />
-    </Pressable>
+    </SwitchRow>
   );
 }

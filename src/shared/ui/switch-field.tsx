@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
-import { playHaptic } from '@/shared/theme/haptics';
 import type { Tone } from '@/shared/theme/tokens';
 
 import { AppText } from './app-text';
 import { joinClassNames } from './class-names';
 import { getFieldBoxClasses } from './field';
 import { Icon, type IconName } from './icon';
-import { Toggle } from './toggle';
+import { SwitchRow } from './switch-row';
 
 interface SwitchFieldProps {
   label: string;
@@ -25,22 +23,15 @@ export function SwitchField({
   icon,
   iconTone = 'muted',
 }: SwitchFieldProps): ReactElement {
-  function handlePress(): void {
-    playHaptic('light');
-    onChange(!isOn);
-  }
-
   return (
-    <Pressable
-      role="switch"
-      aria-label={label}
-      aria-checked={isOn}
-      onPress={handlePress}
+    <SwitchRow
+      label={label}
+      isOn={isOn}
+      onChange={onChange}
       className={joinClassNames(getFieldBoxClasses(), 'py-2 active:opacity-70')}
     >
       {icon && <Icon name={icon} size={18} tone={iconTone} />}
       <AppText className="flex-1">{label}</AppText>
-      <Toggle isOn={isOn} />
-    </Pressable>
+    </SwitchRow>
   );
 }

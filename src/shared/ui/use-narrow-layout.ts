@@ -1,10 +1,9 @@
-import { useWindowDimensions } from 'react-native';
+import { useScaledWidth } from './use-scaled-width';
 
-/** The window's width divided by the font scale. A 320-point phone is below it at 150% text. */
+/** A 320-point phone is below this scaled width at 150% text. */
 const MIN_REGULAR_WIDTH = 220;
 
-/** True when large text needs the room of decorative icons, or words would break in the middle. */
+/** True when large text needs the width of decorative icons, or words would break in the middle. */
 export function useIsNarrowLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return useScaledWidth() < MIN_REGULAR_WIDTH;
 }
