@@ -1,4 +1,4 @@
-import { buildBackupText, buildCategory } from '@test/builders/backup-builder';
+import { buildBackupText, buildCategory, buildUserData } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import { parseBackup } from './backup-parser';
@@ -87,6 +87,14 @@ describe('an invalid value', () => {
   ])('in a category is reported with its record and %s: %j', async (fieldPath, category) => {
     expect(await parseEditedBackup({ categories: [pets, category] })).toMatchObject({
       error: { record: { kind: 'category', position: 2 }, fieldPath },
+    });
+  });
+
+  it.each([0, 0.5, 100_000_000])('is reported for a budget of %d', async (budgetMinor) => {
+    const settings = { ...buildUserData().settings, monthlyBudgets: { EUR: budgetMinor } };
+
+    expect(await parseEditedBackup({ settings })).toMatchObject({
+      error: { fieldPath: expect.stringContaining('settings.monthlyBudgets') },
     });
   });
 

@@ -90,6 +90,14 @@ export const categoryRecordSchema = z
     path: ['name'],
   });
 
+const budgetsSchema = z
+  .record(currencySchema, z.number().positive())
+  .refine((budgets) =>
+    Object.entries(budgets).every(([currency, priceMinor]) =>
+      hasPriceInRange({ currency, priceMinor }),
+    ),
+  );
+
 const settingsSchema = z.object({
   defaultOffsets: sortedOffsetsSchema,
   defaultTime: timeSchema,
@@ -98,7 +106,7 @@ const settingsSchema = z.object({
   hideNotificationDetails: z.boolean(),
   appearance: z.enum(APPEARANCES),
   language: z.enum([...LANGUAGES, 'system']),
-  monthlyBudgets: z.record(currencySchema, amountSchema),
+  monthlyBudgets: budgetsSchema,
 });
 
 /** The records are validated one by one afterwards, so that a long list can report progress. */
