@@ -80,6 +80,7 @@ describe('markRenewed', () => {
   it.each([
     ['one-time record', { cycle: { kind: 'oneTime' } }],
     ['trial', { trialEnd: '2027-01-13' }],
+    ['record due on the last valid date', { nextRenewal: '9999-12-31' }],
     ['canceled record', { status: 'canceled' }],
   ] as const)('leaves a %s unchanged', (_, overrides) => {
     const subscription = buildSubscription(overrides);

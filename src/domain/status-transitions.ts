@@ -1,6 +1,6 @@
 import { isRecurringCycle } from './billing-cycle';
 import { getFirstBilling, getFollowingBilling, type Billing } from './billing-projection';
-import { getDayOfMonth, type IsoDate } from './iso-date';
+import { getDayOfMonth, isIsoDate, type IsoDate } from './iso-date';
 import { getNextBillingDate, isOverdue } from './key-date';
 import type { ChangeContext, Subscription } from './subscription';
 import { getUpdateInstant } from './update-instant';
@@ -34,7 +34,8 @@ function payBillings(
   let paidCount = 0;
   while (isPaid(billing, paidCount)) {
     const followingBilling = getFollowingBilling(subscription, billing, today);
-    if (!followingBilling) break;
+    // A date past the year 9999 is not an `IsoDate`, and would fail the validation of a backup.
+    if (!followingBilling || !isIsoDate(followingBilling.date)) break;
     const { date, price } = billing;
     payments.push({ billingDate: date, amountMinor: price.priceMinor, currency: price.currency });
     billing = followingBilling;
