@@ -34,6 +34,11 @@ function getBillingRate(cycle: BillingCycle): BillingRate {
   }
 }
 
+export function countYearlyBillings(cycle: BillingCycle): number {
+  const { billingCount, yearCount } = getBillingRate(cycle);
+  return billingCount / yearCount;
+}
+
 /** Sums exact fractions and rounds each result once. All subscriptions share one currency. */
 export function calculateRecurringCost(subscriptions: readonly CostTerms[]): RecurringCost {
   const numeratorsByDenominator = new Map<number, bigint>();

@@ -6,7 +6,7 @@ import {
   type ColumnRole,
   type ImportField,
 } from './column-roles';
-import { parseCycle } from './cycle-parser';
+import { parseCycleCell } from './cycle-parser';
 import { parseDateCell } from './date-parser';
 import { parsePriceCell, parsePriceHeader } from './price-cell';
 import { getPhraseKey, isPlaceholder, listPhraseKeys, splitWords } from './vocabulary';
@@ -25,6 +25,11 @@ const SHARED_KEYS = new Set(
   ALL_HEADER_KEYS.filter((key, index) => ALL_HEADER_KEYS.indexOf(key) < index),
 );
 const CANCEL_INFO_KEYS = new Set(listPhraseKeys(CANCEL_INFO_HEADERS));
+/** A header with one of these words counts time, as in "Days left", and names no price's cycle. */
+const DURATION_WORDS = new Set(
+  listPhraseKeys(`day, days, weeks, months, years, tag, tage, wochen, monate, jahre, día, días,
+    semanas, meses, años, jour, jours, semaines, день, дней, месяцев`),
+);
 const DATE_FIELDS: readonly ImportField[] = ['nextRenewal', 'trialEnd', 'canceledOn'];
 /** A header that only contains one of these words, such as "Price incl. VAT", needs fitting values. */
 const KEYWORDS: Partial<Record<ImportField, string[]>> = {
@@ -41,8 +46,10 @@ function getHeaderKey(header: string): string {
 }
 
 function isPriceHeader(header: string): boolean {
+  if (/\d/.test(header) || splitWords(header).some((word) => DURATION_WORDS.has(word)))
+    return false;
   const { cycle, currencyMark } = parsePriceHeader(header);
-  return !/\d/.test(header) && (cycle !== null || currencyMark !== null);
+  return cycle !== null || currencyMark !== null;
 }
 
 export function countKnownHeaders(cells: readonly string[]): number {
@@ -56,7 +63,7 @@ export function countKnownHeaders(cells: readonly string[]): number {
 
 function isValueOfField(field: ImportField, value: string, today: IsoDate): boolean {
   if (field === 'price') return parsePriceCell(value) !== null;
-  if (field === 'cycle') return parseCycle(value) !== null;
+  if (field === 'cycle') return parseCycleCell(value) !== null;
   if (!DATE_FIELDS.includes(field)) return true;
   return !['incomplete', 'invalid'].includes(parseDateCell(value, today).kind);
 }

@@ -1,4 +1,4 @@
-import { parseCycle } from './cycle-parser';
+import { parseCycle, parseCycleCell } from './cycle-parser';
 
 describe('parseCycle', () => {
   it.each([
@@ -29,4 +29,24 @@ describe('parseCycle', () => {
       expect(parseCycle(text)).toBeNull();
     },
   );
+});
+
+describe('parseCycleCell', () => {
+  it.each([
+    'Annual (auto-renew)',
+    'Yearly - renews in March',
+    'yearly, prepaid',
+    'Annual (12 months)',
+    '(annual)',
+  ])('reads "%s" as yearly', (text) => {
+    expect(parseCycleCell(text)).toEqual({ kind: 'yearly' });
+  });
+
+  it.each([
+    'Monthly (billed annually)',
+    'Annual - 4 quarterly installments',
+    'Weekly (every other)',
+  ])('rejects "%s", whose remark names another interval', (text) => {
+    expect(parseCycleCell(text)).toBeNull();
+  });
 });

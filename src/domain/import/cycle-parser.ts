@@ -1,6 +1,7 @@
 import {
   createCustomCycle,
   getCustomCount,
+  isSameCycle,
   MONTH_COUNTS,
   type BillingCycle,
   type CycleInterval,
@@ -8,7 +9,7 @@ import {
 } from '@/domain/billing-cycle';
 import { priceTermsShape } from '@/domain/subscription-schema';
 
-import { createPhraseMap, listPhraseKeys, splitWords } from './vocabulary';
+import { createPhraseMap, listPhraseKeys, splitRemark, splitWords } from './vocabulary';
 
 const UNITS_BY_WORD = createPhraseMap<CycleUnit>([
   [
@@ -111,6 +112,26 @@ export function parseCycle(text: string): BillingCycle | null {
   if (!interval) return null;
   const isCustom = text.toLowerCase().startsWith(CUSTOM_MARKER);
   return isCustom ? createCustomCycle(interval) : createCycle(interval);
+}
+
+function isIntervalWord(word: string): boolean {
+  return UNITS_BY_WORD.has(word) || CYCLES_BY_PHRASE.has(word) || COUNTS_BY_WORD.has(word);
+}
+
+/**
+ * Like `parseCycle`, but accepts a remark after the cycle. A remark that mentions another interval,
+ * as in "Monthly (billed annually)", makes `text` ambiguous.
+ */
+export function parseCycleCell(text: string): BillingCycle | null {
+  const { value, remark } = splitRemark(text);
+  const cycle = parseCycle(value);
+  if (!cycle) return parseCycle(text);
+
+  const remarkCycle = parseCycle(remark);
+  const isConsistent = remarkCycle
+    ? isSameCycle(remarkCycle, cycle)
+    : !splitWords(remark).some(isIntervalWord);
+  return isConsistent ? cycle : null;
 }
 
 export function isCycleInRange(cycle: BillingCycle): boolean {

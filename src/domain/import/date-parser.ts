@@ -45,48 +45,55 @@ function expandYear(yearText: string): number {
   return year + (year < CENTURY_PIVOT ? 2000 : 1900);
 }
 
-/** A date without a year is its next occurrence. */
 function buildDate(
   yearText: string | undefined,
   month: string | number,
   day: string,
-  today: IsoDate,
+  minDate: IsoDate,
 ): IsoDate | undefined {
-  const currentYear = Number(today.slice(0, 4));
-  const years = yearText === undefined ? [currentYear, currentYear + 1] : [expandYear(yearText)];
+  const minYear = Number(minDate.slice(0, 4));
+  const years = yearText === undefined ? [minYear, minYear + 1] : [expandYear(yearText)];
   return years
     .map((year) => createIsoDate(year, Number(month), Number(day)))
-    .find((date) => isIsoDate(date) && (yearText !== undefined || date >= today));
+    .find((date) => isIsoDate(date) && (yearText !== undefined || date >= minDate));
 }
 
 function createDateCell(date: IsoDate | undefined): DateCell {
   return date ? { kind: 'date', date } : { kind: 'invalid' };
 }
 
-function parseNamedMonth(text: string, month: number, numbers: string[], today: IsoDate): DateCell {
+function parseNamedMonth(
+  text: string,
+  month: number,
+  numbers: string[],
+  minDate: IsoDate,
+): DateCell {
   const [first, second] = numbers;
   // Excel writes January 2027 as "Jan-27".
   const isMonthAndYear = second === undefined && (first?.length === 4 || /^\D+-\d\d$/.test(text));
   if (first === undefined || isMonthAndYear) return { kind: 'incomplete' };
   const [year, day] =
     second !== undefined && first.length === 4 ? [first, second] : [second, first];
-  return createDateCell(buildDate(year, month, day, today));
+  return createDateCell(buildDate(year, month, day, minDate));
 }
 
-function parseNumbers([first = '', second = '', third]: string[], today: IsoDate): DateCell {
+function parseNumbers([first = '', second = '', third]: string[], minDate: IsoDate): DateCell {
   if (third === undefined && (first.length === 4 || second.length === 4)) {
     return { kind: 'incomplete' };
   }
-  if (first.length === 4) return createDateCell(buildDate(first, second, third ?? '', today));
-  const dayFirst = buildDate(third, second, first, today);
-  const monthFirst = buildDate(third, first, second, today);
+  if (first.length === 4) return createDateCell(buildDate(first, second, third ?? '', minDate));
+  const dayFirst = buildDate(third, second, first, minDate);
+  const monthFirst = buildDate(third, first, second, minDate);
   if (!dayFirst && !monthFirst) return { kind: 'invalid' };
-  const yearFirst = third?.length === 2 ? buildDate(first, second, third, today) : undefined;
+  const yearFirst = third?.length === 2 ? buildDate(first, second, third, minDate) : undefined;
   return { kind: 'numeric', datesByOrder: { dayFirst, monthFirst, yearFirst } };
 }
 
-/** The time and zone of a timestamp are dropped, so that its date stays as written. */
-export function parseDateCell(cellText: string, today: IsoDate): DateCell {
+/**
+ * A date without a year is its first occurrence on or after `minDate`. The time and zone of a
+ * timestamp are dropped, so that its date stays as written.
+ */
+export function parseDateCell(cellText: string, minDate: IsoDate): DateCell {
   if (isIsoDate(cellText)) return { kind: 'date', date: cellText };
   if (cellText.length > MAX_CELL_LENGTH) return { kind: 'invalid' };
   const text = normalizeNumberText(cellText).replace(TIME_SUFFIX, '');
@@ -102,9 +109,9 @@ export function parseDateCell(cellText: string, today: IsoDate): DateCell {
 
   // The last match wins, because the Spanish and French "mar" is also a weekday.
   const month = letterWords.flatMap((word) => MONTHS_BY_WORD.get(word) ?? []).pop();
-  if (month && numbers.length < 3) return parseNamedMonth(text, month, numbers, today);
+  if (month && numbers.length < 3) return parseNamedMonth(text, month, numbers, minDate);
   if (numbers.length === 3 || (numbers.length === 2 && letterWords.length === 0)) {
-    return parseNumbers(numbers, today);
+    return parseNumbers(numbers, minDate);
   }
   const day = Number(numbers[0]);
   const isDayOfMonth =

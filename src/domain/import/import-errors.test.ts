@@ -11,7 +11,6 @@ describe('a rejected row', () => {
     ['Gym,,monthly,2027-02-01', 'priceRequired', ''],
     ['Gym,about 10,monthly,2027-02-01', 'priceInvalid', 'about 10'],
     ['Gym,10-15,monthly,2027-02-01', 'priceInvalid', '10-15'],
-    ['Gym,-€10,monthly,2027-02-01', 'priceNegative', '-€10'],
     ['Gym,JPY 12.5,monthly,2027-02-01', 'priceTooManyDecimals', 'JPY 12.5'],
     ['Gym,€1000000,monthly,2027-02-01', 'priceTooLarge', '€1000000'],
     ['Gym,€10,sometimes,2027-02-01', 'cycleUnknown', 'sometimes'],
@@ -20,6 +19,12 @@ describe('a rejected row', () => {
     ['Gym,€9,99,monthly,2027-02-01', 'extraCells', '2027-02-01'],
   ])('names its cause and value: %s', (line, cause, value) => {
     expect(parseLines([LIST_HEADER, line]).rejectedRows).toMatchObject([{ cause, value }]);
+  });
+
+  it('reports a negative price among positive ones', () => {
+    const { rejectedRows } = parseLines([LIST_HEADER, 'Mail,€2,monthly,', 'Gym,-€10,monthly,']);
+
+    expect(rejectedRows).toMatchObject([{ cause: 'priceNegative', value: '-€10' }]);
   });
 
   it('has the number that a spreadsheet shows', () => {

@@ -54,6 +54,16 @@ const SAVED_LISTS: Record<string, string[]> = {
     'Café Cloud,12.99,,2027-01-31 09:00:00',
     'Total Gym,,1200.5,2027-03-04 09:00:00',
   ],
+  'remarks after the cycles': [
+    'Name,Price,Billing,Next renewal',
+    'Café Cloud,€12.99,Monthly - cancel anytime,2027-01-31',
+    'Total Gym,€1200.50,Annual (auto-renew),2027-03-04',
+  ],
+  'expenses as negative numbers': [
+    LIST_HEADER,
+    'Café Cloud,-€12.99,monthly,2027-01-31',
+    'Total Gym,"(€1,200.50)",yearly,2027-03-04',
+  ],
   French: [
     'Nom;Prix;Devise;Fréquence;Prochaine échéance',
     'Café Cloud;12,99;€;mensuel;31 janv. 2027',
@@ -116,6 +126,22 @@ describe('a row', () => {
     expect(parseRow('Status', 'Paused')?.isCanceled).toBe(true);
   });
 
+  it('is canceled when its status has a remark', () => {
+    expect(parseRow('Status', 'Paused (until May)')?.isCanceled).toBe(true);
+  });
+
+  it('keeps the remark on its cycle in its notes', () => {
+    const { subscriptions } = parseLines([LIST_HEADER, 'Gym,€10,Annual (auto-renew),']);
+
+    expect(subscriptions[0]?.notes).toBe('Cycle: Annual (auto-renew)');
+  });
+
+  it('is no trial when it is active, undated and past its trial end', () => {
+    const lines = [`${LIST_HEADER},Status,Trial end`, 'Gym,€10,monthly,,Active,2026-06-01'];
+
+    expect(parseLines(lines).subscriptions[0]?.isTrial).toBe(false);
+  });
+
   it('is a trial until its trial end', () => {
     expect(parseRow('Trial', '2027-01-20')).toMatchObject({
       isTrial: true,
@@ -142,6 +168,29 @@ describe('a row', () => {
   });
 });
 
+describe('a date without a year', () => {
+  it.each([
+    ['Last paid', 'monthly', '5 Jan', '2027-02-05'],
+    ['Start date', 'monthly', '20 Nov', '2027-01-20'],
+    ['Next renewal', 'monthly', '5 Jan', '2027-01-05'],
+    ['Next renewal', 'monthly', '4 Mar', '2027-03-04'],
+    ['Next renewal', 'yearly', '5 Jan', '2028-01-05'],
+  ])('under "%s" of a %s plan turns %s into a renewal on %s', (header, cycle, text, expected) => {
+    const { subscriptions } = parseLines([
+      `Name,Price,Cycle,${header}`,
+      `Gym,€10,${cycle},${text}`,
+    ]);
+
+    expect(subscriptions[0]?.nextRenewal).toBe(expected);
+  });
+
+  it('cancels the record when it is a recent cancellation date', () => {
+    const { subscriptions } = parseLines([`${LIST_HEADER},Canceled on`, 'Gym,€10,monthly,,5 Dec']);
+
+    expect(subscriptions[0]?.canceledOn).toBe('2026-12-05');
+  });
+});
+
 describe('columns', () => {
   const lines = ['Gym,10.50,EUR', 'Mail,2.00,EUR'];
 
@@ -156,6 +205,15 @@ describe('columns', () => {
     const result = parseLines(lines, { columnRoles: { 0: 'name', 1: 'price', 2: 'currency' } });
     expect(result.subscriptions).toMatchObject([{ priceMinor: 1050 }, { priceMinor: 200 }]);
   });
+
+  it.each(['Day', 'Days left', 'Payment day', 'Contract months'])(
+    'do not take the numbers under "%s" for prices',
+    (header) => {
+      const { subscriptions } = parseLines([`Name,${header},Monthly cost`, 'Gym,5,€10']);
+
+      expect(subscriptions).toMatchObject([{ priceMinor: 1000, cycle: { kind: 'monthly' } }]);
+    },
+  );
 
   it('are told apart by their values when a header has two meanings', () => {
     const { columns } = parseLines(['Name,Price,Renewal,Billing', 'Gym,10,yearly,2027-02-01']);

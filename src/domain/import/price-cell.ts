@@ -75,6 +75,10 @@ export function parsePriceHeader(header: string): PriceLabel {
   };
 }
 
+export function removeMinusSign(amountText: string): string {
+  return amountText.replace(/^-/, '');
+}
+
 export function getOtherSeparator(separator: DecimalSeparator): DecimalSeparator {
   return separator === '.' ? ',' : '.';
 }

@@ -12,6 +12,7 @@ import {
   inferDecimalSeparator,
   parsePriceCell,
   parsePriceHeader,
+  removeMinusSign,
   type PriceLabel,
 } from './price-cell';
 import { getCellText, type LabeledCell, type SourceRow } from './source';
@@ -30,6 +31,8 @@ interface FileContext extends ImportOptions {
   format: ImportFormat;
   dateOrders: readonly DateOrder[];
   decimalSeparator: DecimalSeparator | null;
+  /** True for a spreadsheet that writes every expense as a negative number. */
+  hasNegatedPrices: boolean;
   priceLabelsByHeader: ReadonlyMap<string, PriceLabel>;
 }
 
@@ -48,6 +51,8 @@ export function createFileContext(
   const priceCells = rows.flatMap((row) => row.priceCells);
   const priceHeaders = new Set(priceCells.map(({ header }) => header));
   const priceTexts = new Set(priceCells.map(({ text }) => text));
+  const amountTexts = [...priceTexts].map((text) => parsePriceCell(text)?.amountText ?? '');
+  const nonZeroAmountTexts = amountTexts.filter((text) => /[1-9]/.test(text));
   const dateTexts = new Set(
     rows.flatMap((row) => DATE_FIELDS.map((field) => getCellText(row, field))),
   );
@@ -58,9 +63,10 @@ export function createFileContext(
       [...dateTexts].map((text) => parseDateCell(text, options.today)),
       options.today,
     ),
-    decimalSeparator: inferDecimalSeparator(
-      [...priceTexts].map((text) => parsePriceCell(text)?.amountText ?? ''),
-    ),
+    decimalSeparator: inferDecimalSeparator(amountTexts.map(removeMinusSign)),
+    // In a tracker's export a negative price is income.
+    hasNegatedPrices:
+      format === 'spreadsheet' && nonZeroAmountTexts.every((text) => text.startsWith('-')),
     priceLabelsByHeader: new Map([...priceHeaders].map((text) => [text, parsePriceHeader(text)])),
   };
 }

@@ -1,5 +1,6 @@
 import { addBillingCycle, isRecurringCycle, type BillingCycle } from '@/domain/billing-cycle';
 import { addDays, addMonths, getDayOfMonth, type IsoDate } from '@/domain/iso-date';
+import { countYearlyBillings } from '@/domain/recurring-cost';
 
 import type { ImportField } from './column-roles';
 import { isCycleInRange } from './cycle-parser';
@@ -11,6 +12,19 @@ import { isPlaceholder } from './vocabulary';
 
 /** An unreadable date rejects the row only where a reminder depends on it. */
 const REQUIRED_DATE_FIELDS: readonly ImportField[] = ['nextRenewal', 'trialEnd', 'cancelDeadline'];
+
+/** Which occurrence, relative to today, a date without a year stands for. */
+type Occurrence = 'next' | 'nearest' | 'previous';
+
+function getOccurrenceMinDate(occurrence: Occurrence, today: IsoDate): IsoDate {
+  if (occurrence === 'next') return today;
+  return addDays(addMonths(today, occurrence === 'nearest' ? -6 : -12), 1);
+}
+
+/** On a monthly plan, a renewal on "5 Jan" is a few days overdue and not 11 months away. */
+function getRenewalOccurrence(cycle: BillingCycle): Occurrence {
+  return countYearlyBillings(cycle) > 2 ? 'nearest' : 'next';
+}
 
 /** The first billing on or after `minDate` of a plan that also bills on `knownDate`. */
 export function findBillingDate(
@@ -42,10 +56,15 @@ function resolveOrder(
 }
 
 /** Null for an empty cell, for text that names no day, and while the date order is unanswered. */
-export function readDate(row: SourceRow, field: ImportField, context: RowContext): IsoDate | null {
+export function readDate(
+  row: SourceRow,
+  field: ImportField,
+  occurrence: Occurrence,
+  context: RowContext,
+): IsoDate | null {
   const cell = row.cells[field];
   if (!cell || isPlaceholder(cell.text)) return null;
-  const dateCell = parseDateCell(cell.text, context.today);
+  const dateCell = parseDateCell(cell.text, getOccurrenceMinDate(occurrence, context.today));
   if (dateCell.kind === 'date') return dateCell.date;
   if (dateCell.kind === 'numeric') return resolveOrder(dateCell.datesByOrder, cell.text, context);
   if (dateCell.kind === 'invalid' && REQUIRED_DATE_FIELDS.includes(field)) {
@@ -65,8 +84,8 @@ interface Renewal {
 /** A file without a renewal column gets the date from its last or first payment. */
 export function readRenewal(row: SourceRow, cycle: BillingCycle, context: RowContext): Renewal {
   const { today } = context;
-  const startDate = readDate(row, 'startDate', context);
-  const lastPayment = readDate(row, 'lastPayment', context);
+  const startDate = readDate(row, 'startDate', 'previous', context);
+  const lastPayment = readDate(row, 'lastPayment', 'previous', context);
   if (lastPayment && row.cells.lastPayment) context.unusedCells.push(row.cells.lastPayment);
   const knownDate = lastPayment ?? startDate;
   const anchorDay = knownDate === null ? null : getDayOfMonth(knownDate);
@@ -90,5 +109,6 @@ export function readRenewal(row: SourceRow, cycle: BillingCycle, context: RowCon
       startDate,
     };
   }
-  return { nextRenewal: readDate(row, 'nextRenewal', context), anchorDay, startDate };
+  const nextRenewal = readDate(row, 'nextRenewal', getRenewalOccurrence(cycle), context);
+  return { nextRenewal, anchorDay, startDate };
 }

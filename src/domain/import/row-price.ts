@@ -5,12 +5,17 @@ import { parsePrice, type PriceErrorCode } from '@/domain/price-parser';
 import type { PriceTerms } from '@/domain/subscription';
 
 import { parseCurrencyMark, type CurrencyMark } from './currency-parser';
-import { parseCycle } from './cycle-parser';
+import { parseCycleCell } from './cycle-parser';
 import type { RejectionCause } from './import-types';
-import { findAmbiguousSeparator, getOtherSeparator, parsePriceCell } from './price-cell';
+import {
+  findAmbiguousSeparator,
+  getOtherSeparator,
+  parsePriceCell,
+  removeMinusSign,
+} from './price-cell';
 import type { RowContext } from './row-context';
 import { getCellText, RowError, type LabeledCell, type SourceRow } from './source';
-import { isPlaceholder } from './vocabulary';
+import { isPlaceholder, splitRemark } from './vocabulary';
 
 const PROVISIONAL_CYCLE: BillingCycle = { kind: 'monthly' };
 const NO_CURRENCY_MARK: CurrencyMark = { symbol: '', candidates: [] };
@@ -31,6 +36,13 @@ function parseRequiredCell<Value>(
   const value = parseText(text);
   if (value === null) throw new RowError(cause, text);
   return value;
+}
+
+/** A cell with a remark is also kept in the notes. */
+function readCycleCell({ cells }: SourceRow, context: RowContext): BillingCycle | null {
+  if (!cells.cycle) return null;
+  if (splitRemark(cells.cycle.text).remark !== '') context.unusedCells.push(cells.cycle);
+  return parseRequiredCell(cells.cycle.text, parseCycleCell, 'cycleUnknown');
 }
 
 /** Prefers a column whose header names no cycle, then the one of the row's own cycle. */
@@ -127,13 +139,16 @@ function resolveCharge(
 }
 
 export function readPriceTerms(row: SourceRow, context: RowContext): PriceTerms {
-  const columnCycle = parseRequiredCell(getCellText(row, 'cycle'), parseCycle, 'cycleUnknown');
+  const columnCycle = readCycleCell(row, context);
   const cell = selectPriceCell(row, columnCycle, context);
   const price = parsePriceCell(cell.text);
   if (!price) throw new RowError('priceInvalid', cell.text);
 
   const currency = resolveCurrency(row, cell, price.currencyMark, context);
-  const amountText = disambiguateAmount(price.amountText, currency, context);
+  const expenseText = context.hasNegatedPrices
+    ? removeMinusSign(price.amountText)
+    : price.amountText;
+  const amountText = disambiguateAmount(expenseText, currency, context);
   const amount = parsePrice(amountText, currency, context.groupingSeparator);
   if (!amount.success) throw new RowError(CAUSES_BY_PRICE_ERROR[amount.errorCode], cell.text);
 

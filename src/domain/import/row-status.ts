@@ -6,7 +6,7 @@ import type { RowContext } from './row-context';
 import { readDate } from './row-dates';
 import { readOptionalField } from './row-fields';
 import type { SourceRow } from './source';
-import { createPhraseMap, getPhraseKey } from './vocabulary';
+import { createPhraseMap, getPhraseKey, splitRemark } from './vocabulary';
 
 type StatusFields = Pick<
   ImportedSubscription,
@@ -40,6 +40,16 @@ const STATUSES_BY_WORD = createPhraseMap<SubscriptionStatus>([
   ],
 ]);
 
+/** A cell with a remark is also kept in the notes. */
+function readStatusCell(row: SourceRow, context: RowContext): SubscriptionStatus | null {
+  const cell = row.cells.status;
+  if (!cell) return null;
+  const { value, remark } = splitRemark(cell.text);
+  const status = STATUSES_BY_WORD.get(getPhraseKey(value)) ?? null;
+  if (status === null || remark !== '') context.unusedCells.push(cell);
+  return status;
+}
+
 export function readStatusFields(
   row: SourceRow,
   nextRenewal: IsoDate | null,
@@ -47,26 +57,26 @@ export function readStatusFields(
 ): StatusFields {
   const readFlag = (field: 'isTrial' | 'isCanceled'): boolean | null =>
     readOptionalField(row, field, context, (text) => FLAGS_BY_WORD.get(getPhraseKey(text)));
-  const status = readOptionalField(row, 'status', context, (text) =>
-    STATUSES_BY_WORD.get(getPhraseKey(text)),
-  );
+  const status = readStatusCell(row, context);
 
   // On a running plan, "Cancellation date" is the day to cancel by.
-  const cancellationDate = readDate(row, 'canceledOn', context);
+  const cancellationDate = readDate(row, 'canceledOn', 'nearest', context);
   const isCancellationPast = cancellationDate !== null && cancellationDate <= context.today;
   const isCanceled =
     readFlag('isCanceled') || (status ? status === 'canceled' : isCancellationPast);
-  const cancelDeadline = readDate(row, 'cancelDeadline', context);
+  const cancelDeadline = readDate(row, 'cancelDeadline', 'next', context);
 
-  const statedTrialEnd = readDate(row, 'trialEnd', context);
+  const statedTrialEnd = readDate(row, 'trialEnd', 'nearest', context);
   const isTrialOver =
     statedTrialEnd !== null &&
-    nextRenewal !== null &&
-    (isCanceled ? statedTrialEnd > nextRenewal : statedTrialEnd < context.today);
+    (isCanceled
+      ? nextRenewal !== null && statedTrialEnd > nextRenewal
+      : statedTrialEnd < context.today && (nextRenewal !== null || status === 'active'));
   const isTrial =
     readFlag('isTrial') || status === 'trial' || (statedTrialEnd !== null && !isTrialOver);
-  if (!isTrial && statedTrialEnd && row.cells.trialEnd)
+  if (!isTrial && statedTrialEnd && row.cells.trialEnd) {
     context.unusedCells.push(row.cells.trialEnd);
+  }
 
   return {
     isTrial,

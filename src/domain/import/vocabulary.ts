@@ -2,6 +2,7 @@ import { normalizeSearchText } from '@/domain/text';
 
 const WORD_PATTERN = /[a-zа-я]+|\d+/g;
 const PLACEHOLDER_PATTERN = /^(?:[-–—?.]*|n\/?a|tb[dc]|null|unknown|k\.? ?a\.?)$/i;
+const REMARK_START = /[([,;]|\s[-–—]\s/;
 
 /** The Latin and Cyrillic words and the integers in `text`, without case or accents. */
 export function splitWords(text: string): string[] {
@@ -28,4 +29,11 @@ export function createPhraseMap<Value>(entries: [Value, string][]): ReadonlyMap<
 /** True for an empty cell and for what people type in place of a value, such as "n/a". */
 export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER_PATTERN.test(text);
+}
+
+/** Splits "Annual (auto-renew)" or "Paused - until May". `remark` is empty when there is none. */
+export function splitRemark(text: string): { value: string; remark: string } {
+  const index = text.search(REMARK_START);
+  if (index === -1) return { value: text, remark: '' };
+  return { value: text.slice(0, index), remark: text.slice(index) };
 }
