@@ -34,6 +34,20 @@ export function getCustomCount(cycle: BillingCycle): number | null {
   return null;
 }
 
+/** Null for a day-based or one-time cycle. */
+export function getMonthCount(cycle: BillingCycle): number | null {
+  switch (cycle.kind) {
+    case 'weekly':
+    case 'customDays':
+    case 'oneTime':
+      return null;
+    case 'customMonths':
+      return cycle.monthCount;
+    default:
+      return MONTH_COUNTS[cycle.kind];
+  }
+}
+
 export function isSameCycle(left: BillingCycle, right: BillingCycle): boolean {
   return left.kind === right.kind && getCustomCount(left) === getCustomCount(right);
 }

@@ -36,7 +36,7 @@ const BUILT_IN_CATEGORY_COLORS = {
 
 export type BuiltInCategoryId = keyof typeof BUILT_IN_CATEGORY_COLORS;
 
-export const BUILT_IN_CATEGORY_IDS = Object.keys(BUILT_IN_CATEGORY_COLORS) as BuiltInCategoryId[];
+const BUILT_IN_CATEGORY_IDS = Object.keys(BUILT_IN_CATEGORY_COLORS) as BuiltInCategoryId[];
 
 export const CATEGORY_COLORS: readonly string[] = Object.values(BUILT_IN_CATEGORY_COLORS);
 

@@ -1,7 +1,6 @@
-import { isRecurringCycle } from './billing-cycle';
 import { compareCurrencies, type CurrencyCode } from './currency';
 import { groupBy } from './group-by';
-import { calculateRecurringCost, type RecurringCost } from './recurring-cost';
+import { calculateRecurringCost, hasRecurringCost, type RecurringCost } from './recurring-cost';
 import type { Subscription } from './subscription';
 
 export interface CurrencyTotal extends RecurringCost {
@@ -10,8 +9,8 @@ export interface CurrencyTotal extends RecurringCost {
   trialMonthlyMinor: number;
 }
 
-export function isCountedInTotals({ status, priceMinor, cycle }: Subscription): boolean {
-  return status !== 'canceled' && priceMinor > 0 && isRecurringCycle(cycle);
+export function isCountedInTotals(subscription: Subscription): boolean {
+  return subscription.status !== 'canceled' && hasRecurringCost(subscription);
 }
 
 /** One total for each currency that has a counted record, `defaultCurrency` first. */

@@ -1,5 +1,6 @@
 import type { CurrencyCode } from './currency';
 import { groupBy } from './group-by';
+import { sortByKey } from './sort-by-key';
 import type { ChangeContext, Payment, Subscription } from './subscription';
 import { getUpdateInstant } from './update-instant';
 
@@ -10,10 +11,7 @@ export interface PaymentTotal {
 
 /** Latest billing date first. Of two on one date, the one recorded later is first. */
 export function sortPayments(payments: readonly Payment[]): Payment[] {
-  return [...payments].reverse().sort((left, right) => {
-    if (left.billingDate === right.billingDate) return 0;
-    return left.billingDate < right.billingDate ? 1 : -1;
-  });
+  return sortByKey(payments, ({ billingDate }) => billingDate).reverse();
 }
 
 /** One total for each currency, in the order of its first payment in `payments`. */

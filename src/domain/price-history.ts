@@ -19,12 +19,14 @@ export function isSamePrice(left: PriceTerms, right: PriceTerms): boolean {
   return left.priceMinor === right.priceMinor && left.currency === right.currency;
 }
 
+export function isSameTerms(left: PriceTerms, right: PriceTerms): boolean {
+  return isSamePrice(left, right) && isSameCycle(left.cycle, right.cycle);
+}
+
 /** Mirrors the entry in effect on `today` onto the record. Returns the same object if it matches. */
 export function syncCurrentPrice(subscription: Subscription, today: IsoDate): Subscription {
   const entry = getPriceOn(subscription.priceHistory, today);
-  if (isSamePrice(entry, subscription) && isSameCycle(entry.cycle, subscription.cycle)) {
-    return subscription;
-  }
+  if (isSameTerms(entry, subscription)) return subscription;
   const { priceMinor, currency, cycle } = entry;
   return { ...subscription, priceMinor, currency, cycle };
 }

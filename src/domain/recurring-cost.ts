@@ -1,4 +1,4 @@
-import { MONTH_COUNTS, type BillingCycle } from './billing-cycle';
+import { isRecurringCycle, MONTH_COUNTS, type BillingCycle } from './billing-cycle';
 import { addFractions, roundHalfEven, type Fraction } from './fraction';
 
 export interface CostTerms {
@@ -32,6 +32,10 @@ function getBillingRate(cycle: BillingCycle): BillingRate {
     default:
       return { billingCount: 12 / MONTH_COUNTS[cycle.kind], yearCount: 1 };
   }
+}
+
+export function hasRecurringCost({ priceMinor, cycle }: CostTerms): boolean {
+  return priceMinor > 0 && isRecurringCycle(cycle);
 }
 
 export function countYearlyBillings(cycle: BillingCycle): number {

@@ -1,4 +1,4 @@
-import { BUILT_IN_CATEGORY_IDS } from '@/domain/category';
+import { createBuiltInCategories } from '@/domain/category';
 
 import {
   CATALOG_SERVICES,
@@ -15,7 +15,7 @@ describe('catalog data', () => {
   it('covers every built-in category', () => {
     const categoryIds = new Set(CATALOG_SERVICES.map((service) => service.categoryId));
 
-    expect(categoryIds).toEqual(new Set(BUILT_IN_CATEGORY_IDS));
+    expect(categoryIds).toEqual(new Set(createBuiltInCategories().map(({ id }) => id)));
   });
 
   it('has a unique id for each service', () => {

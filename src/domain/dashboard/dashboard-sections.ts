@@ -2,7 +2,7 @@ import { getUpcomingDeadline } from '../billing-projection';
 import { groupBy } from '../group-by';
 import { addDays, type IsoDate } from '../iso-date';
 import { getKeyDate } from '../key-date';
-import { sortByKey } from '../list/sort-by-key';
+import { sortByKey } from '../sort-by-key';
 import type { Subscription } from '../subscription';
 
 const SECTION_KINDS = ['overdue', 'trials', 'deadlines', 'dueSoon'] as const;

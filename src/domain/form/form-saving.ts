@@ -1,5 +1,4 @@
-import { isSameCycle } from '../billing-cycle';
-import { isSamePrice } from '../price-history';
+import { isSameTerms } from '../price-history';
 import type { ChangeContext, Subscription } from '../subscription';
 import {
   createSubscription,
@@ -19,7 +18,7 @@ function rebaseInput(
   original: SubscriptionInput,
   latest: SubscriptionInput,
 ): SubscriptionInput {
-  const isPriceEdited = !isSamePrice(input, original) || !isSameCycle(input.cycle, original.cycle);
+  const isPriceEdited = !isSameTerms(input, original);
   const areDatesEdited =
     input.nextRenewal !== original.nextRenewal || input.trialEnd !== original.trialEnd;
   const isDeadlineEdited =

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { parseCount } from '../count-parser';
 import type { IsoDate } from '../iso-date';
 import { parsePrice, type PriceErrorCode } from '../price-parser';
 import {
@@ -7,7 +8,6 @@ import {
   type SubscriptionInput,
   type ValidationErrorCode,
 } from '../subscription-schema';
-import { parseCount } from './count-parser';
 import { readCycle, type FormValues } from './form-values';
 
 export type FormFieldName = keyof FormValues;

@@ -4,12 +4,12 @@ import {
   type BillingCycle,
   type CycleUnit,
 } from '../billing-cycle';
+import { parseCount } from '../count-parser';
 import type { IsoDate } from '../iso-date';
 import type { Settings } from '../settings';
 import type { NoticePeriod, Subscription } from '../subscription';
 import { toSubscriptionInput } from '../subscription-editing';
 import { LIMITS, type SubscriptionInput } from '../subscription-schema';
-import { parseCount } from './count-parser';
 
 export type CycleChoice = Exclude<BillingCycle['kind'], 'customDays' | 'customMonths'> | 'custom';
 export type DeadlineKind = 'none' | 'date' | 'noticePeriod';

@@ -1,6 +1,7 @@
 import {
   createCustomCycle,
   getCustomCount,
+  getMonthCount,
   isSameCycle,
   MONTH_COUNTS,
   type BillingCycle,
@@ -99,7 +100,7 @@ function createCycle(interval: CycleInterval): BillingCycle {
   if (interval.unit === 'weeks' && interval.count === 1) return { kind: 'weekly' };
   const cycle = createCustomCycle(interval);
   const kind = (Object.keys(MONTH_COUNTS) as (keyof typeof MONTH_COUNTS)[]).find(
-    (name) => cycle.kind === 'customMonths' && MONTH_COUNTS[name] === cycle.monthCount,
+    (name) => MONTH_COUNTS[name] === getMonthCount(cycle),
   );
   return kind ? { kind } : cycle;
 }

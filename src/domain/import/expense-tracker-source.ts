@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { isIsoDate, type IsoDate } from '@/domain/iso-date';
+import { sortByKey } from '@/domain/sort-by-key';
 
 import { parseCycle } from './cycle-parser';
 import { HISTORY_ENTRY_SEPARATOR } from './history-cells';
@@ -48,9 +49,7 @@ type Expense = z.infer<typeof expenseSchema>;
 
 /** `price` is the first price, and `priceChanges` holds the later ones. */
 function readPriceFields(expense: Expense, today: IsoDate): TrackerRecord['fields'] {
-  const changes = [...(expense.priceChanges ?? [])].sort((left, right) =>
-    left.startDate < right.startDate ? -1 : 1,
-  );
+  const changes = sortByKey(expense.priceChanges ?? [], ({ startDate }) => startDate);
   const [firstDate = today] = [
     expense.firstPayment ?? today,
     changes[0]?.startDate ?? today,

@@ -1,4 +1,3 @@
-import { isSameCycle } from '@/domain/billing-cycle';
 import { findServiceById, findServiceByName } from '@/domain/catalog/service-catalog';
 import { getCategoryNameKey, getSuggestedColor, type Category } from '@/domain/category';
 import { addMonths, getDayOfMonth, type IsoDate, type IsoInstant } from '@/domain/iso-date';
@@ -7,7 +6,7 @@ import {
   createPriceChange,
   getPriceOn,
   insertPriceChange,
-  isSamePrice,
+  isSameTerms,
 } from '@/domain/price-history';
 import type { Settings } from '@/domain/settings';
 import type { ChangeContext, PriceChange, Subscription } from '@/domain/subscription';
@@ -47,7 +46,7 @@ function createPriceHistory(record: ImportedSubscription, context: ChangeContext
     createPriceChange(entry, entry.effectiveFrom, context),
   );
   const current = getPriceOn(history, today);
-  if (isSamePrice(current, record) && isSameCycle(current.cycle, record.cycle)) return history;
+  if (isSameTerms(current, record)) return history;
   return insertPriceChange(history, createPriceChange(record, today, context), today);
 }
 

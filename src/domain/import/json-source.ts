@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
 
+import { BACKUP_FORMAT } from '@/domain/backup/backup';
+
 import { readExpenseTrackerSource } from './expense-tracker-source';
 import { MAX_IMPORT_RECORD_COUNT, type ImportOptions } from './import-types';
 import { ImportFileError, type Source } from './source';
@@ -45,7 +47,7 @@ export function readJsonSource(text: string, options: ImportOptions): Source {
       return readWallosSource(json);
     case 'recurring-expense-tracker-backup':
       return readExpenseTrackerSource(json, options.today);
-    case 'foredue-backup':
+    case BACKUP_FORMAT:
       throw new ImportFileError({ code: 'foredueBackup' });
     default:
       throw new ImportFileError({ code: 'unknownFormat' });

@@ -2,6 +2,7 @@ import type { z } from 'zod/v3';
 
 import { createCustomCycle, getCustomCount } from '@/domain/billing-cycle';
 import { MAX_CATEGORY_NAME_LENGTH } from '@/domain/category';
+import { parseCount } from '@/domain/count-parser';
 import type { NoticePeriod } from '@/domain/subscription';
 import { subscriptionShape } from '@/domain/subscription-schema';
 import { isWithinLength } from '@/domain/text';
@@ -20,7 +21,7 @@ type OptionalFields = Pick<
 
 const CATEGORY_SEPARATOR = ' / ';
 
-/** A value that `parseText` cannot read goes to the notes, and does not cost the user the row. */
+/** A value that `parseText` cannot read goes to the notes, and does not reject the row. */
 export function readOptionalField<Value>(
   row: SourceRow,
   field: ImportField,
@@ -34,7 +35,7 @@ export function readOptionalField<Value>(
   return value;
 }
 
-function validate<Value>(
+function parseWithSchema<Value>(
   schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
   value: unknown,
 ): Value | undefined {
@@ -44,13 +45,15 @@ function validate<Value>(
 function parseOffsets(text: string): number[] | undefined {
   if (text.toLowerCase() === 'none') return [];
   if (!/^\d[\d\s,;|]*(?:days?)?(?: before)?$/i.test(text)) return undefined;
-  return validate(subscriptionShape.reminderOffsets, [...new Set(text.match(/\d+/g)?.map(Number))]);
+  return parseWithSchema(subscriptionShape.reminderOffsets, [
+    ...new Set(text.match(/\d+/g)?.map(Number)),
+  ]);
 }
 
 /** Spreadsheets rewrite "09:00" as "9:00" or "09:00:00". */
 function parseTime(text: string): string | undefined {
   const time = /^(\d{1,2}:\d{2})(?::00)?$/.exec(text)?.[1];
-  return validate(subscriptionShape.reminderTime, time?.padStart(5, '0'));
+  return parseWithSchema(subscriptionShape.reminderTime, time?.padStart(5, '0'));
 }
 
 /** A bare number counts days, unless `header` names another unit as in "Notice (months)". */
@@ -60,11 +63,12 @@ function parseNoticePeriod(text: string, header: string): NoticePeriod | null | 
   if (!interval) return undefined;
   const cycle = createCustomCycle(interval);
   const unit = cycle.kind === 'customDays' ? 'days' : 'months';
-  return validate(subscriptionShape.noticePeriod, { unit, count: getCustomCount(cycle) });
+  return parseWithSchema(subscriptionShape.noticePeriod, { unit, count: getCustomCount(cycle) });
 }
 
 export function parseDayOfMonth(text: string): number | null {
-  return /^(?:0?[1-9]|[12]\d|3[01])$/.test(text) ? Number(text) : null;
+  const day = parseCount(text);
+  return day !== null && day >= 1 && day <= 31 ? day : null;
 }
 
 /** A record has one category, so of a tracker's "A / B" the first is used and the rest noted. */
@@ -90,11 +94,13 @@ export function readOptionalFields(
     reminderOffsets: readOptionalField(row, 'reminderOffsets', context, parseOffsets),
     reminderTime: readOptionalField(row, 'reminderTime', context, parseTime),
     paymentMethod:
-      readOptionalField(row, 'paymentMethod', context, (text) => validate(paymentMethod, text)) ??
-      '',
+      readOptionalField(row, 'paymentMethod', context, (text) =>
+        parseWithSchema(paymentMethod, text),
+      ) ?? '',
     shareCount:
-      readOptionalField(row, 'shareCount', context, (text) => validate(shareCount, Number(text))) ??
-      1,
+      readOptionalField(row, 'shareCount', context, (text) =>
+        parseWithSchema(shareCount, parseCount(text)),
+      ) ?? 1,
     noticePeriod:
       !noticeCell || noticeCell.text === '0'
         ? null

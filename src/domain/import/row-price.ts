@@ -1,4 +1,4 @@
-import { isSameCycle, MONTH_COUNTS, type BillingCycle } from '@/domain/billing-cycle';
+import { getMonthCount, isSameCycle, type BillingCycle } from '@/domain/billing-cycle';
 import { getMinorUnitDigits, type CurrencyCode } from '@/domain/currency';
 import { roundHalfEven } from '@/domain/fraction';
 import { parsePrice, type PriceErrorCode } from '@/domain/price-parser';
@@ -64,7 +64,11 @@ function selectPriceCell(
   return cell;
 }
 
-function askForCurrency(mark: CurrencyMark, priceText: string, context: RowContext): CurrencyCode {
+function raiseCurrencyQuestion(
+  mark: CurrencyMark,
+  priceText: string,
+  context: RowContext,
+): CurrencyCode {
   const { defaultCurrency, answers } = context;
   const provisional = mark.candidates.includes(defaultCurrency)
     ? defaultCurrency
@@ -86,7 +90,7 @@ function resolveCurrency(
   const headerMark = context.priceLabelsByHeader.get(cell.header)?.currencyMark;
   const mark = columnMark ?? cellMark ?? headerMark;
   if (!mark) {
-    if (/[1-9]/.test(cell.text)) return askForCurrency(NO_CURRENCY_MARK, cell.text, context);
+    if (/[1-9]/.test(cell.text)) return raiseCurrencyQuestion(NO_CURRENCY_MARK, cell.text, context);
     return context.answers?.currenciesBySymbol?.[''] ?? context.defaultCurrency;
   }
 
@@ -97,7 +101,7 @@ function resolveCurrency(
   if (!currency) throw new RowError('currencyConflict', `${cell.text} (${currencyText})`);
   return candidates.length === 1
     ? currency
-    : askForCurrency({ ...mark, candidates }, cell.text, context);
+    : raiseCurrencyQuestion({ ...mark, candidates }, cell.text, context);
 }
 
 /** Rewrites an amount such as "1.234" so that it has one reading. */
@@ -116,11 +120,6 @@ function disambiguateAmount(
     decimalSeparator = context.answers?.decimalSeparator ?? getOtherSeparator(separator);
   }
   return separator === decimalSeparator ? `${amountText}0` : amountText.replace(separator, '');
-}
-
-function getMonthCount(cycle: BillingCycle): number | null {
-  if (cycle.kind === 'customMonths') return cycle.monthCount;
-  return cycle.kind in MONTH_COUNTS ? MONTH_COUNTS[cycle.kind as keyof typeof MONTH_COUNTS] : null;
 }
 
 /** A yearly plan priced as "10.00 a month" charges either 10.00 or 120.00, so the user is asked. */

@@ -3,8 +3,8 @@ import { compareCurrencies, type CurrencyCode } from '../currency';
 import { groupBy } from '../group-by';
 import { getKeyDate } from '../key-date';
 import { getCostWeight } from '../recurring-cost';
+import { sortByKey } from '../sort-by-key';
 import type { Subscription } from '../subscription';
-import { sortByKey } from './sort-by-key';
 
 export const LIST_SORTS = ['nextDate', 'name', 'monthlyCost'] as const;
 

@@ -5,10 +5,10 @@ import { buildSubscription, editSubscription, TODAY } from '@test/builders/subsc
 
 import { listBillingEvents } from '../calendar/billing-events';
 import { calculateChargeTotals } from '../calendar/charge-totals';
-import { addDays, getMonthRange } from '../iso-date';
+import { addDays, addMonths, getMonthRange } from '../iso-date';
 import { getKeyDate } from '../key-date';
 import type { Subscription } from '../subscription';
-import { calculateForecasts, createEmptyForecast, findHighestMonth } from './forecast';
+import { calculateForecasts, findHighestMonth } from './forecast';
 
 function getMonthTotals(subscription: Subscription, currency = 'EUR'): number[] | undefined {
   const forecast = calculateForecasts([subscription], TODAY).get(currency);
@@ -80,13 +80,17 @@ describe('calculateForecasts', () => {
         const subscriptions = [record, buildSubscription({ nextRenewal: today })];
         const forecasts = [...calculateForecasts(subscriptions, today)];
 
-        createEmptyForecast(today).months.forEach(({ monthStart }, index) => {
-          const events = listBillingEvents(subscriptions, getMonthRange(monthStart), today);
+        for (let index = 0; index < 12; index += 1) {
+          const events = listBillingEvents(
+            subscriptions,
+            getMonthRange(addMonths(today, index)),
+            today,
+          );
           const forecastTotals = forecasts
             .map(([currency, { months }]) => ({ currency, totalMinor: months[index]?.totalMinor }))
             .filter(({ totalMinor }) => totalMinor !== 0);
           expect(new Set(calculateChargeTotals(events, 'EUR'))).toEqual(new Set(forecastTotals));
-        });
+        }
       }),
     );
   });

@@ -21,7 +21,7 @@ export function getForecastRange(today: IsoDate): DateRange {
   return { start: addMonths(today, 0, 1), end: addMonths(today, MONTH_COUNT - 1, 31) };
 }
 
-export function createEmptyForecast(today: IsoDate): Forecast {
+function createEmptyForecast(today: IsoDate): Forecast {
   const months = Array.from({ length: MONTH_COUNT }, (_, index) => ({
     monthStart: addMonths(today, index, 1),
     totalMinor: 0,

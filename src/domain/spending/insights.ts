@@ -3,7 +3,12 @@ import type { CurrencyCode } from '../currency';
 import { isCountedInTotals } from '../currency-totals';
 import { addDays, addMonths, type IsoDate } from '../iso-date';
 import { getPriceOn } from '../price-history';
-import { calculateRecurringCost, getCostWeight, type CostTerms } from '../recurring-cost';
+import {
+  calculateRecurringCost,
+  getCostWeight,
+  hasRecurringCost,
+  type CostTerms,
+} from '../recurring-cost';
 import type { PriceChange, PriceTerms, Subscription } from '../subscription';
 
 export type InsightKind = 'priceRises' | 'savings';
@@ -53,13 +58,13 @@ function listPriceRises(subscriptions: readonly Subscription[], today: IsoDate):
   });
 }
 
-export function isSaving({ status, priceMinor, cycle }: Subscription): boolean {
-  return status === 'canceled' && priceMinor > 0 && isRecurringCycle(cycle);
+export function isCountedInSavings(subscription: Subscription): boolean {
+  return subscription.status === 'canceled' && hasRecurringCost(subscription);
 }
 
 function listSavings(subscriptions: readonly Subscription[]): InsightSource[] {
   return subscriptions
-    .filter(isSaving)
+    .filter(isCountedInSavings)
     .map((subscription) => ({ subscription, previousPrice: null }));
 }
 

@@ -3,7 +3,7 @@ import { calculateCurrencyTotals, type CurrencyTotal } from '../currency-totals'
 import type { IsoDate } from '../iso-date';
 import type { Subscription } from '../subscription';
 import { calculateForecasts, type Forecast } from './forecast';
-import { isSaving } from './insights';
+import { isCountedInSavings } from './insights';
 
 export interface SpendingOverview {
   totals: CurrencyTotal[];
@@ -21,7 +21,7 @@ export function calculateSpendingOverview(
 ): SpendingOverview {
   const totals = calculateCurrencyTotals(subscriptions, defaultCurrency);
   const forecasts = calculateForecasts(subscriptions, today);
-  const savingCurrencies = subscriptions.filter(isSaving).map(({ currency }) => currency);
+  const savingCurrencies = subscriptions.filter(isCountedInSavings).map(({ currency }) => currency);
   const otherCurrencies = [...new Set([...forecasts.keys(), ...savingCurrencies])].sort(
     (left, right) => compareCurrencies(left, right, defaultCurrency),
   );

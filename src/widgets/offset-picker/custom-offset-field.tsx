@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { parseCount } from '@/domain/form/count-parser';
+import { parseCount } from '@/domain/count-parser';
 import { sortOffsets } from '@/domain/subscription-editing';
 import { LIMITS } from '@/domain/subscription-schema';
 import { Button } from '@/shared/ui/button';

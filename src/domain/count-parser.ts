@@ -1,4 +1,4 @@
-import { normalizeNumberText } from '../price-parser';
+import { normalizeNumberText } from './price-parser';
 
 /** Returns null unless `countText` is a non-negative integer, in any digits that a price accepts. */
 export function parseCount(countText: string): number | null {

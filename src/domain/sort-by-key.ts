@@ -1,4 +1,4 @@
-import { groupBy } from '../group-by';
+import { groupBy } from './group-by';
 
 /**
  * A stable sort that compares only the distinct keys, since dates, prices and names repeat in a
