@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
+import { assignColumnRole } from '@/domain/import/column-assignment';
 import type { ColumnRole } from '@/domain/import/column-roles';
 import { findDuplicates } from '@/domain/import/import-duplicates';
 import { parseImportFile } from '@/domain/import/import-parser';
@@ -32,12 +33,6 @@ const NO_ROW_CHOICES: RowChoices = {
   includedDuplicateRowNumbers: new Set(),
   skipsUndatedRows: false,
 };
-const REPEATABLE_ROLES: readonly ColumnRole[] = [
-  'price',
-  'extraNotes',
-  'extraCancelInfo',
-  'ignored',
-];
 
 /** Holds the user's decisions about `file`, and what the import would add given those. */
 export function useImportDraft(file: ImportFile): ImportDraft {
@@ -56,10 +51,7 @@ export function useImportDraft(file: ImportFile): ImportDraft {
   const duplicateMatches = findDuplicates(result.subscriptions, file.storedSubscriptions);
 
   function assignColumn(columnIndex: number, role: ColumnRole): void {
-    const keptEntries = Object.entries(fileChoices.columnRoles).filter(
-      ([, otherRole]) => otherRole !== role || REPEATABLE_ROLES.includes(role),
-    );
-    const columnRoles = { ...Object.fromEntries(keptEntries), [columnIndex]: role };
+    const columnRoles = assignColumnRole(fileChoices.columnRoles, columnIndex, role);
     setFileChoices({ ...fileChoices, columnRoles });
   }
 

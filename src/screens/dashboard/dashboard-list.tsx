@@ -2,8 +2,7 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 
 import { createDashboardSections } from '@/domain/dashboard/dashboard-sections';
-import { isOverdue } from '@/domain/key-date';
-import { canRenew } from '@/domain/status-transitions';
+import { canCatchUp } from '@/domain/record-state';
 import type { Subscription } from '@/domain/subscription';
 import { CancelSheet } from '@/features/cancel/cancel-sheet';
 import { useData } from '@/stores/app-context';
@@ -26,9 +25,7 @@ export function DashboardList(): ReactElement {
     subscriptions: [] as Subscription[],
   });
   const items = createDashboardItems(createDashboardSections(subscriptions, today));
-  const overdueRenewals = subscriptions.filter(
-    (subscription) => canRenew(subscription) && isOverdue(subscription, today),
-  );
+  const overdueRenewals = subscriptions.filter((subscription) => canCatchUp(subscription, today));
 
   function openCatchUpSheet(): void {
     setCatchUpRequest({ isOpen: true, subscriptions: overdueRenewals });
@@ -37,11 +34,11 @@ export function DashboardList(): ReactElement {
   function renderItem({ item }: ListRenderItemInfo<DashboardItem>): ReactElement {
     switch (item.type) {
       case 'heading': {
-        const canCatchUp = item.section.kind === 'overdue' && overdueRenewals.length > 0;
+        const offersCatchUp = item.section.kind === 'overdue' && overdueRenewals.length > 0;
         return (
           <SectionHeading
             section={item.section}
-            onCatchUp={canCatchUp ? openCatchUpSheet : undefined}
+            onCatchUp={offersCatchUp ? openCatchUpSheet : undefined}
           />
         );
       }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isCancelOffered } from '@/domain/record-state';
 import { getPrimaryAction, type PrimaryAction } from '@/domain/status-transitions';
 import type { Subscription } from '@/domain/subscription';
 import { ReactivateSheet } from '@/features/reactivate/reactivate-sheet';
@@ -29,7 +30,7 @@ export function DetailFooter({
 
   return (
     <ScreenFooter>
-      {!isCanceled && action !== 'end' && (
+      {isCancelOffered(subscription, today) && (
         <Button variant="secondary" label={t('cancel.label')} onPress={onCancel} className="grow" />
       )}
       {action && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { IsoDate } from '@/domain/iso-date';
-import { getCountdown, isOverdue } from '@/domain/key-date';
+import { getDisplayStatus } from '@/domain/record-state';
 import type { Subscription } from '@/domain/subscription';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { Badge } from '@/shared/ui/badge';
@@ -18,13 +18,6 @@ const STATUS_TONES = {
   overdue: 'danger',
   expired: 'danger',
 } as const;
-
-function getDisplayStatus(subscription: Subscription, today: IsoDate): keyof typeof STATUS_TONES {
-  if (subscription.status !== 'active' || !isOverdue(subscription, today)) {
-    return subscription.status;
-  }
-  return getCountdown(subscription, today).kind === 'expiry' ? 'expired' : 'overdue';
-}
 
 export function StatusBadge({ subscription, today }: StatusBadgeProps): ReactElement {
   const { getStatusLabel } = useLabels();

@@ -2,7 +2,8 @@ import { getCustomInterval, type BillingCycle, type CycleInterval } from '@/doma
 import { isBuiltInCategoryId, type Category } from '@/domain/category';
 import type { CurrencyCode } from '@/domain/currency';
 import type { Countdown } from '@/domain/key-date';
-import type { NoticePeriod, SubscriptionStatus } from '@/domain/subscription';
+import type { DisplayStatus } from '@/domain/record-state';
+import type { NoticePeriod } from '@/domain/subscription';
 
 import { CURRENCY_NAMES } from './currency-names';
 import type { Localization } from './localization';
@@ -16,7 +17,7 @@ export interface Labels {
   getCountdownText: (countdown: Countdown) => string;
   getOffsetsLabel: (offsets: readonly number[]) => string;
   getNoticePeriodLabel: (noticePeriod: NoticePeriod) => string;
-  getStatusLabel: (status: SubscriptionStatus | 'overdue' | 'expired') => string;
+  getStatusLabel: (status: DisplayStatus) => string;
 }
 
 function getCycleLabel(t: Translate, cycle: BillingCycle): string {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isCancelOffered } from '@/domain/record-state';
 import { getPrimaryAction } from '@/domain/status-transitions';
 import type { Subscription } from '@/domain/subscription';
 import { useRenewalActions } from '@/features/renew/use-renewal-actions';
@@ -14,6 +15,7 @@ export function useRowActions(
   const { t } = useTranslation(['list', 'actions']);
   const { runPrimaryAction } = useRenewalActions();
   const primaryAction = useData(({ today }) => getPrimaryAction(subscription, today));
+  const offersCancel = useData(({ today }) => isCancelOffered(subscription, today));
   const actions: RowAction[] = [];
 
   if (primaryAction !== null) {
@@ -25,8 +27,7 @@ export function useRowActions(
       onPress: () => runPrimaryAction(subscription, primaryAction),
     });
   }
-  // Ending a one-time record already cancels it.
-  if (subscription.status !== 'canceled' && primaryAction !== 'end') {
+  if (offersCancel) {
     actions.push({
       name: 'cancel',
       label: t('row.cancel'),
