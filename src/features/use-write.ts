@@ -1,9 +1,6 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { getStorageErrorCode } from '@/services/storage/storage-error';
-import type { LabeledAction } from '@/shared/ui/labeled-action';
-import { showToast } from '@/shared/ui/toast';
+import { useWriteErrorToast } from './use-write-error-toast';
 
 interface Writer {
   /**
@@ -12,16 +9,6 @@ interface Writer {
    */
   runWrite: (write: () => Promise<unknown>) => Promise<boolean>;
   isWriting: boolean;
-}
-
-/** Returns the function that tells the user why a write failed. */
-export function useWriteErrorToast(): (error: unknown, action?: LabeledAction) => void {
-  const { t } = useTranslation();
-  return (error, action) => {
-    const isFull = getStorageErrorCode(error) === 'full';
-    const message = t(isFull ? 'errors.storageFull' : 'errors.saveFailed');
-    showToast({ tone: 'error', message, action });
-  };
 }
 
 export function useWrite(): Writer {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ChangeContext, Subscription } from '@/domain/subscription';
-import { useWriteErrorToast } from '@/features/use-write';
+import { useWriteErrorToast } from '@/features/use-write-error-toast';
 import { playHaptic } from '@/shared/theme/haptics';
 import type { LabeledAction } from '@/shared/ui/labeled-action';
 import { showToast } from '@/shared/ui/toast';

@@ -5,7 +5,7 @@ import { getNextBillingDate } from '@/domain/key-date';
 import { canRenew, renewThrough } from '@/domain/status-transitions';
 import type { Subscription } from '@/domain/subscription';
 import { useUndoableChange } from '@/features/record-change/use-undoable-change';
-import { useWriteErrorToast } from '@/features/use-write';
+import { useWriteErrorToast } from '@/features/use-write-error-toast';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { showToast } from '@/shared/ui/toast';
 
