@@ -38,7 +38,7 @@ export async function createPhoneEnvironment(): Promise<DevEnvironment> {
   return { services: { ...services, repository }, faults, fakes: null, isPanelHidden: false };
 }
 
-/** The permission outlives a reload, as it outlives a restart on a phone. */
+/** The permission persists across a reload, as it does across a restart on a phone. */
 function createPreviewScheduler(clock: FakeClock, options: PreviewOptions): FakeScheduler {
   const scheduler = new FakeScheduler(clock);
   const storedPermission = localStorage.getItem(PERMISSION_KEY) as PreviewOptions['permission'];

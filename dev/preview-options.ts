@@ -2,7 +2,7 @@ import type { SampleName } from './sample-data/sample-data';
 
 /** The browser preview's query parameters. Each sets the state that the app starts in. */
 export interface PreviewOptions {
-  /** An ISO instant. The preview's clock stands still at it; the default is the current time. */
+  /** An ISO instant. The preview's clock is frozen at it; the default is the current time. */
   now?: string;
   /** Replaces the stored data, once. */
   sample?: SampleName;

@@ -11,7 +11,7 @@ import { StorageControls } from './storage-controls';
 
 interface DeveloperPanelProps {
   environment: DevEnvironment;
-  /** Mounts the app again, so that it reads the storage anew. */
+  /** Mounts the app again, so that it reloads the stored data. */
   onRestart: () => void;
 }
 

@@ -4,7 +4,7 @@ import { addDays, getDayOfMonth } from '@/domain/iso-date';
 import { cancelSubscription, markRenewed } from '@/domain/status-transitions';
 import type { ChangeContext, Subscription } from '@/domain/subscription';
 
-import { changeSamplePrice, createSampleRecord, moveContext } from './sample-record';
+import { changeSamplePrice, createSampleRecord, createContextForDate } from './sample-record';
 
 const CYCLES: BillingCycle[] = [
   ...Array<BillingCycle>(9).fill({ kind: 'monthly' }),
@@ -63,7 +63,7 @@ function generateRecord(getRandom: RandomSource, context: ChangeContext): Subscr
       shareCount: pickItem([1, 1, 1, 1, 2, 6], getRandom),
       notes: getRandom(4) === 0 ? 'Ask for the loyalty discount before renewing.' : '',
     },
-    moveContext(context, addDays(context.today, -400 - getRandom(400))),
+    createContextForDate(context, addDays(context.today, -400 - getRandom(400))),
   );
   if (getRandom(3) === 0) {
     const effectiveFrom = addDays(context.today, 60 - getRandom(400));
@@ -71,7 +71,10 @@ function generateRecord(getRandom: RandomSource, context: ChangeContext): Subscr
   }
   for (let index = 0; index < paymentCount; index += 1) record = markRenewed(record, context);
   return getRandom(8) === 0
-    ? cancelSubscription(record, moveContext(context, addDays(context.today, -getRandom(200))))
+    ? cancelSubscription(
+        record,
+        createContextForDate(context, addDays(context.today, -getRandom(200))),
+      )
     : record;
 }
 

@@ -12,7 +12,7 @@ export type SampleFields = Partial<SubscriptionInput> &
   Pick<SubscriptionInput, 'name' | 'priceMinor'>;
 
 /** The context of a change that was made on `date`. */
-export function moveContext(context: ChangeContext, date: IsoDate): ChangeContext {
+export function createContextForDate(context: ChangeContext, date: IsoDate): ChangeContext {
   return { ...context, today: date, now: `${date}T12:00:00.000Z` };
 }
 

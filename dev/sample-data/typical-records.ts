@@ -5,7 +5,7 @@ import type { ChangeContext, Subscription } from '@/domain/subscription';
 import {
   changeSamplePrice,
   createSampleRecord,
-  moveContext,
+  createContextForDate,
   type SampleFields,
 } from './sample-record';
 
@@ -21,7 +21,7 @@ function createRecordWithHistory(context: ChangeContext): Subscription {
       cancelMethod: 'Website',
       cancelInfo: 'Account, then Membership',
     },
-    moveContext(context, addMonths(nextRenewal, -34)),
+    createContextForDate(context, addMonths(nextRenewal, -34)),
   );
   record = changeSamplePrice(record, 1299, addMonths(nextRenewal, -17), context);
   record = changeSamplePrice(record, 1399, addMonths(nextRenewal, -6), context);
@@ -32,7 +32,7 @@ function createRecordWithHistory(context: ChangeContext): Subscription {
 export function createTypicalRecords(context: ChangeContext): Subscription[] {
   const getDateIn = (dayCount: number): IsoDate => addDays(context.today, dayCount);
   const createRecord = (fields: SampleFields): Subscription =>
-    createSampleRecord(fields, moveContext(context, getDateIn(-200)));
+    createSampleRecord(fields, createContextForDate(context, getDateIn(-200)));
   const spotify = createRecord({ name: 'Spotify', priceMinor: 1199, nextRenewal: getDateIn(11) });
   const audible = createRecord({ name: 'Audible', priceMinor: 995, nextRenewal: getDateIn(3) });
   const nordVpn = createRecord({
@@ -93,7 +93,7 @@ export function createTypicalRecords(context: ChangeContext): Subscription[] {
       nextRenewal: getDateIn(240),
       reminderOffsets: [30, 7],
     }),
-    cancelSubscription(audible, moveContext(context, getDateIn(-20))),
-    cancelSubscription(nordVpn, moveContext(context, getDateIn(-120))),
+    cancelSubscription(audible, createContextForDate(context, getDateIn(-20))),
+    cancelSubscription(nordVpn, createContextForDate(context, getDateIn(-120))),
   ];
 }

@@ -1,6 +1,6 @@
 import type { Clock } from '@/services/clock/clock';
 
-/** A clock that stands still until it is set. */
+/** A clock that is frozen until it is set. */
 export class FakeClock implements Clock {
   private readonly listeners = new Set<() => void>();
 
@@ -22,7 +22,7 @@ export class FakeClock implements Clock {
     return () => this.listeners.delete(listener);
   }
 
-  /** The app does not notice until `simulateForeground`, as when it is in the background. */
+  /** The app reads the new time only after `simulateForeground`, as when it is in the background. */
   setNow(now: Date): void {
     this.now = now;
   }

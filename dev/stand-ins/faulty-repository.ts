@@ -32,7 +32,7 @@ function invalidateRecords(data: UserData): UserData {
   return { ...data, subscriptions };
 }
 
-/** Passes calls to `repository` unless `faults`, which the caller mutates, says otherwise. */
+/** Delegates to `repository` unless a fault is set in `faults`, which the caller mutates. */
 export function createFaultyRepository(repository: Repository, faults: StorageFaults): Repository {
   return {
     ...repository,

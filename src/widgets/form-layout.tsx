@@ -16,7 +16,7 @@ interface FormLayoutProps {
   children: ReactNode;
 }
 
-/** Leaves room for an error message below the focused input. */
+/** Reserves height for an error message below the focused input. */
 const INPUT_CLEARANCE = 44;
 const KEYBOARD_GAP = 12;
 

@@ -19,7 +19,11 @@ export function ReminderBanner(): ReactElement | null {
   const reconcile = useReminders((state) => state.reconcile);
   if (warning === null) return null;
 
-  const remedies = { denied: openSystemSettings, notAsked: requestPermission, failed: reconcile };
+  const handlersByWarning = {
+    denied: openSystemSettings,
+    notAsked: requestPermission,
+    failed: reconcile,
+  };
   return (
     <Banner
       {...WARNING_STYLES[warning]}
@@ -27,7 +31,7 @@ export function ReminderBanner(): ReactElement | null {
       message={t(`reminderWarning.${warning}.message`)}
       action={{
         label: t(`reminderWarning.${warning}.action`),
-        onPress: () => void remedies[warning](),
+        onPress: () => void handlersByWarning[warning](),
       }}
     />
   );

@@ -16,5 +16,5 @@ export async function renderDetail(subscription: Subscription, permission?: Remi
     }),
   );
   await screen.findByRole('button', { name: 'Edit' });
-  return { ...services, getStored: () => services.repository.data?.subscriptions[0] };
+  return { ...services, getStoredRecord: () => services.repository.data?.subscriptions[0] };
 }

@@ -7,8 +7,8 @@ import { getRow, runRowAction } from '@test/app/row-actions';
 import { openSettings } from '@test/app/settings-actions';
 import { buildBackupText } from '@test/builders/backup-builder';
 
-import { getStored, renderStressApp, setClock, tapNotification } from './stress-actions';
-import { overdue, STRESS_DATA } from './stress-data';
+import { getStoredRecord, renderStressApp, setClock, tapNotification } from './stress-actions';
+import { overdueRecord, STRESS_DATA } from './stress-data';
 
 /** Before any of the records was created. */
 const EARLIER_INSTANT = '2026-10-01T07:00:00Z';
@@ -44,16 +44,16 @@ it('does not record a caught-up billing again for its old notification', async (
   await pressButton('Catch up');
   await setClock(services, EARLIER_INSTANT);
 
-  await tapNotification(services, overdue, 'markRenewed');
+  await tapNotification(services, overdueRecord, 'markRenewed');
 
-  expect(getStored(services, overdue)?.payments).toHaveLength(3);
+  expect(getStoredRecord(services, overdueRecord)?.payments).toHaveLength(3);
 });
 
 it('keeps a price entered meanwhile once the clock is corrected', async () => {
   const services = await renderStressApp();
   const correctInstant = services.clock.getNow().toISOString();
   await setClock(services, EARLIER_INSTANT);
-  await tapNotification(services, overdue);
+  await tapNotification(services, overdueRecord);
   await editPrice('15');
   await pressButton('Back');
 
@@ -71,5 +71,5 @@ it('keeps a renewal made meanwhile when an earlier backup is merged', async () =
   await pickBackupFile(services.files, await buildBackupText(STRESS_DATA));
   await pressButton('Merge backup');
 
-  expect(getStored(services, overdue)?.nextRenewal).toBe('2026-11-20');
+  expect(getStoredRecord(services, overdueRecord)?.nextRenewal).toBe('2026-11-20');
 });

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@test/app/controls';
 
-import { getStored, renderStressApp } from './stress-actions';
-import { active } from './stress-data';
+import { getStoredRecord, renderStressApp } from './stress-actions';
+import { activeRecord } from './stress-data';
 import { WRITE_FLOWS } from './write-flows';
 
 async function failWrite(flowName: keyof typeof WRITE_FLOWS) {
@@ -35,5 +35,5 @@ it('offers a failed Undo again', async () => {
   services.repository.writeErrorCode = null;
   await pressButton('Undo');
 
-  expect(getStored(services, active)).toEqual(active);
+  expect(getStoredRecord(services, activeRecord)).toEqual(activeRecord);
 });

@@ -24,7 +24,14 @@ import {
 import { createSqliteRepository } from '@/services/storage/sqlite-repository';
 import { createDataStore } from '@/stores/data.store';
 
-import { active, canceled, category, overdue, STRESS_DATA, trial } from './stress-data';
+import {
+  activeRecord,
+  canceledRecord,
+  customCategory,
+  overdueRecord,
+  STRESS_DATA,
+  trialRecord,
+} from './stress-data';
 
 const context = buildContext();
 const database = new NodeDatabase();
@@ -45,31 +52,33 @@ function createRecordChanges(...savedSubscriptions: Subscription[]): DataChanges
 
 const WRITES: Record<string, DataChanges> = {
   'a new record': createFormChanges(),
-  'an edit': createFormChanges(active),
-  'a renewal': createRecordChanges(markRenewed(active, context)),
-  'a catch-up': createRecordChanges(catchUpRenewals(overdue, context)),
-  'a trial conversion': createRecordChanges(convertTrial(trial, context)),
-  'a cancellation': createRecordChanges(cancelSubscription(active, context)),
-  'a reactivation': createRecordChanges(reactivateSubscription(canceled, TODAY, context)),
+  'an edit': createFormChanges(activeRecord),
+  'a renewal': createRecordChanges(markRenewed(activeRecord, context)),
+  'a catch-up': createRecordChanges(catchUpRenewals(overdueRecord, context)),
+  'a trial conversion': createRecordChanges(convertTrial(trialRecord, context)),
+  'a cancellation': createRecordChanges(cancelSubscription(activeRecord, context)),
+  'a reactivation': createRecordChanges(reactivateSubscription(canceledRecord, TODAY, context)),
   'the Undo of a renewal': createRecordChanges({
-    ...active,
+    ...activeRecord,
     nextRenewal: '2026-12-16',
     payments: [],
   }),
   'a price removal': createRecordChanges(
-    deletePriceChange(active, active.priceHistory[1].id, context),
+    deletePriceChange(activeRecord, activeRecord.priceHistory[1].id, context),
   ),
-  'a payment removal': createRecordChanges(deletePayment(active, active.payments[0], context)),
-  'a record deletion': { deletedSubscriptionIds: [active.id] },
+  'a payment removal': createRecordChanges(
+    deletePayment(activeRecord, activeRecord.payments[0], context),
+  ),
+  'a record deletion': { deletedSubscriptionIds: [activeRecord.id] },
   'a new category': { savedCategories: [buildCategory('garden', 'Garden')] },
-  'a category rename': { savedCategories: [{ ...category, name: 'Animals' }] },
-  'a category deletion': { deletedCategoryIds: [category.id] },
+  'a category rename': { savedCategories: [{ ...customCategory, name: 'Animals' }] },
+  'a category deletion': { deletedCategoryIds: [customCategory.id] },
   'a settings change': { settings: { ...STRESS_DATA.settings, defaultTime: '18:00' } },
   'an erase': createReplacementChanges(createInitialData('EUR')),
 };
 
 /** `statementIndex` is 0 for the next statement. Later statements succeed. */
-function fillDiskAt(statementIndex: number, rollsBack: boolean) {
+function injectFullDiskError(statementIndex: number, rollsBack: boolean) {
   let remainingCount = statementIndex;
   database.onStatement = () => {
     if (remainingCount-- !== 0) return;
@@ -96,7 +105,7 @@ describe.each([
     await replaceAll(STRESS_DATA);
 
     for (let statementIndex = 0; statementIndex < statementCount; statementIndex += 1) {
-      fillDiskAt(statementIndex, rollsBack);
+      injectFullDiskError(statementIndex, rollsBack);
       await expect(commit(() => changes)).rejects.toMatchObject({ code: 'full' });
       await expectMemoryAndFile(STRESS_DATA);
     }

@@ -4,7 +4,7 @@ import { pressButton } from '@test/app/controls';
 import { openSettings } from '@test/app/settings-actions';
 
 import { doubleTapButton, renderStressApp, tapNotification } from './stress-actions';
-import { active } from './stress-data';
+import { activeRecord } from './stress-data';
 import { WRITE_FLOWS } from './write-flows';
 
 it.each(Object.entries(WRITE_FLOWS))('writes %s once on a double tap', async (_name, flow) => {
@@ -61,8 +61,8 @@ it('goes back one screen on a double tap on Discard', async () => {
 it('opens Detail once for two taps on one notification', async () => {
   const services = await renderStressApp();
 
-  await tapNotification(services, active);
-  await tapNotification(services, active);
+  await tapNotification(services, activeRecord);
+  await tapNotification(services, activeRecord);
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Foredue' })).toBeOnTheScreen();

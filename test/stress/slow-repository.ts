@@ -9,12 +9,12 @@ import type { DataChanges } from '@/domain/user-data';
 export class SlowRepository extends InMemoryRepository {
   /** The successful writes since `pauseWrites`. */
   writeCount = 0;
-  private resumption = Promise.resolve();
+  private resumePromise = Promise.resolve();
   private resume: () => void = () => undefined;
 
   pauseWrites(): void {
     this.writeCount = 0;
-    this.resumption = new Promise((resolve) => {
+    this.resumePromise = new Promise((resolve) => {
       this.resume = resolve;
     });
   }
@@ -25,7 +25,7 @@ export class SlowRepository extends InMemoryRepository {
   }
 
   override async applyChanges(changes: DataChanges): Promise<void> {
-    await this.resumption;
+    await this.resumePromise;
     await super.applyChanges(changes);
     this.writeCount += 1;
   }

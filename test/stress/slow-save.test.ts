@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '@test/app/controls';
 import { runRowAction } from '@test/app/row-actions';
 
-import { getStored, renderStressApp, tapNotification } from './stress-actions';
-import { active, overdue, trial } from './stress-data';
+import { getStoredRecord, renderStressApp, tapNotification } from './stress-actions';
+import { activeRecord, overdueRecord, trialRecord } from './stress-data';
 import { WRITE_FLOWS } from './write-flows';
 
 async function startSlowWrite(flowName: keyof typeof WRITE_FLOWS) {
@@ -43,14 +43,14 @@ describe('leaving the screen during a save', () => {
 
     await pressButton('Undo');
 
-    expect(getStored(services, active)).toEqual(active);
+    expect(getStoredRecord(services, activeRecord)).toEqual(activeRecord);
   });
 });
 
 describe('a notification tap during a save', () => {
   it('keeps the opened record on the screen when a deletion ends', async () => {
     const services = await startSlowWrite('a record deletion');
-    await tapNotification(services, trial);
+    await tapNotification(services, trialRecord);
 
     await services.repository.resumeWrites();
 
@@ -59,7 +59,7 @@ describe('a notification tap during a save', () => {
 
   it('does not lead back to the saved form', async () => {
     const services = await startSlowWrite('a new record');
-    await tapNotification(services, trial);
+    await tapNotification(services, trialRecord);
     await services.repository.resumeWrites();
 
     await pressButton('Back');
@@ -70,10 +70,10 @@ describe('a notification tap during a save', () => {
   it('does not renew the same billing again', async () => {
     const services = await startSlowWrite('a renewal');
 
-    await tapNotification(services, active, 'markRenewed');
+    await tapNotification(services, activeRecord, 'markRenewed');
     await services.repository.resumeWrites();
 
-    expect(getStored(services, active)?.nextRenewal).toBe('2027-02-16');
+    expect(getStoredRecord(services, activeRecord)?.nextRenewal).toBe('2027-02-16');
   });
 });
 
@@ -86,8 +86,8 @@ describe('a second action during a save', () => {
     await runRowAction('Gym', 'Mark renewed');
     await services.repository.resumeWrites();
 
-    expect(getStored(services, active)?.nextRenewal).toBe('2027-02-16');
-    expect(getStored(services, overdue)?.nextRenewal).toBe('2026-11-20');
+    expect(getStoredRecord(services, activeRecord)?.nextRenewal).toBe('2027-02-16');
+    expect(getStoredRecord(services, overdueRecord)?.nextRenewal).toBe('2026-11-20');
   });
 
   it('does not overwrite the first when it concerns the same record', async () => {
@@ -96,15 +96,15 @@ describe('a second action during a save', () => {
     await pressButton(/^Remove payment/);
     await services.repository.resumeWrites();
 
-    expect(getStored(services, active)?.payments).toHaveLength(2);
+    expect(getStoredRecord(services, activeRecord)?.payments).toHaveLength(2);
   });
 
   it('does not bring back a record that is being deleted', async () => {
     const services = await startSlowWrite('a record deletion');
 
-    await tapNotification(services, active, 'markRenewed');
+    await tapNotification(services, activeRecord, 'markRenewed');
     await services.repository.resumeWrites();
 
-    expect(getStored(services, active)).toBeUndefined();
+    expect(getStoredRecord(services, activeRecord)).toBeUndefined();
   });
 });

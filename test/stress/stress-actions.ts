@@ -14,7 +14,7 @@ export function renderStressApp() {
   return renderApp({ repository: new SlowRepository(STRESS_DATA) });
 }
 
-export function getStored({ repository }: StressServices, { id }: Subscription) {
+export function getStoredRecord({ repository }: StressServices, { id }: Subscription) {
   return repository.data?.subscriptions.find((subscription) => subscription.id === id);
 }
 

@@ -5,7 +5,7 @@ import { openSettings } from '@test/app/settings-actions';
 import type { Subscription } from '@/domain/subscription';
 
 import { tapNotification, type StressServices } from './stress-actions';
-import { active, canceled, overdue, trial } from './stress-data';
+import { activeRecord, canceledRecord, overdueRecord, trialRecord } from './stress-data';
 
 interface WriteFlow {
   /** Leads to the screen or sheet that holds the button. */
@@ -32,26 +32,26 @@ export const WRITE_FLOWS = {
   },
   'an edit': {
     prepare: async (services) => {
-      await tapNotification(services, active);
+      await tapNotification(services, activeRecord);
       await pressButton('Edit');
       await enterText('Price', '15');
     },
     buttonName: 'Save',
   },
-  'a renewal': createDetailFlow(active, 'Mark renewed'),
-  'a catch-up': createDetailFlow(overdue, /^Catch up to/),
+  'a renewal': createDetailFlow(activeRecord, 'Mark renewed'),
+  'a catch-up': createDetailFlow(overdueRecord, /^Catch up to/),
   'a catch-up of all records': {
     prepare: () => pressButton('Catch up all'),
     buttonName: 'Catch up',
   },
-  'a trial conversion': createDetailFlow(trial, 'Trial converted'),
-  'a cancellation': createDetailFlow(active, 'Cancel', 'Mark canceled'),
-  'a reactivation': createDetailFlow(canceled, 'Reactivate', 'One cycle from today'),
-  'an Undo': createDetailFlow(active, 'Mark renewed', 'Undo'),
-  'a record deletion': createDetailFlow(active, 'Delete', 'Delete'),
-  'a past price removal': createDetailFlow(active, /^Remove price EUR 10/),
-  'a current price removal': createDetailFlow(active, /^Remove price EUR 12/, 'Remove price'),
-  'a payment removal': createDetailFlow(active, /^Remove payment/),
+  'a trial conversion': createDetailFlow(trialRecord, 'Trial converted'),
+  'a cancellation': createDetailFlow(activeRecord, 'Cancel', 'Mark canceled'),
+  'a reactivation': createDetailFlow(canceledRecord, 'Reactivate', 'One cycle from today'),
+  'an Undo': createDetailFlow(activeRecord, 'Mark renewed', 'Undo'),
+  'a record deletion': createDetailFlow(activeRecord, 'Delete', 'Delete'),
+  'a past price removal': createDetailFlow(activeRecord, /^Remove price EUR 10/),
+  'a current price removal': createDetailFlow(activeRecord, /^Remove price EUR 12/, 'Remove price'),
+  'a payment removal': createDetailFlow(activeRecord, /^Remove payment/),
   'a new category': {
     prepare: async () => {
       await openSettings(/^Categories,/, 'Add category');

@@ -19,7 +19,7 @@ export function BackupSummaryCard({ backup }: BackupSummaryCardProps): ReactElem
   const { formatInteger } = useFormatters();
   const formatInstant = useInstantFormatter();
   const { countsByStatus, categoryCount, paymentCount } = summarizeBackup(backup);
-  const figures = [
+  const labeledCounts = [
     { label: t('preview.active'), count: countsByStatus.active },
     { label: t('preview.trials'), count: countsByStatus.trial },
     { label: t('preview.canceled'), count: countsByStatus.canceled },
@@ -37,7 +37,7 @@ export function BackupSummaryCard({ backup }: BackupSummaryCardProps): ReactElem
         {formatInstant(backup.createdAt)}
       </AppText>
       <View className="mt-3 flex-row flex-wrap gap-y-3 border-t border-border pt-3">
-        {figures.map(({ label, count }) => (
+        {labeledCounts.map(({ label, count }) => (
           <View key={label} accessible className="min-w-[33%] pr-4">
             <AppText variant="section" isTabular>
               {formatInteger(count)}

@@ -5,7 +5,7 @@ import { getZonedDateTime } from '@/domain/time-zone';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useData } from '@/stores/app-context';
 
-/** Returns the function that writes an instant in the phone's zone: "5 Jan 2027 at 11:00". */
+/** Returns the function that formats an instant in the device's zone: "5 Jan 2027 at 11:00". */
 export function useInstantFormatter(): (instant: IsoInstant) => string {
   const { t } = useTranslation('backup');
   const { formatDate, formatTime } = useFormatters();

@@ -4,7 +4,7 @@ import { deletePayment } from '@/domain/payments';
 import type { Payment, Subscription } from '@/domain/subscription';
 import { useRecordChange } from '@/features/record-change/use-record-change';
 
-/** Call it once per list: after a removal, the second tap of a double tap lands on the next row. */
+/** Call it once per list: after a removal, the second tap of a double tap presses the next row. */
 export function useDeletePayment(subscription: Subscription): (payment: Payment) => void {
   const { t } = useTranslation('actions');
   const { applyChange } = useRecordChange();

@@ -15,7 +15,7 @@ interface Eraser {
   isErasing: boolean;
 }
 
-/** The database goes first, so that a failed write leaves everything as it was. */
+/** Clears the database first, so that a failed write changes nothing. */
 async function clearStoredData({
   dataStore,
   reminderStore,
@@ -48,7 +48,7 @@ export function useErase(onErased: () => void): Eraser {
       return;
     }
     playHaptic('warning');
-    // The Undo state lives in the visible toast, which this one replaces.
+    // The Undo state is held by the visible toast, which this one replaces.
     showToast({ message: t('erase.erased') });
     onErased();
   }

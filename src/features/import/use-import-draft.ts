@@ -39,7 +39,7 @@ export function useImportDraft(file: ImportFile): ImportDraft {
   const [fileChoices, setFileChoices] = useState(NO_FILE_CHOICES);
   const [rowChoices, setRowChoices] = useState(NO_ROW_CHOICES);
 
-  // An answer shows at once; reading a long file again follows in a later render.
+  // An answer shows at once; the file is parsed again in a deferred render.
   const appliedChoices = useDeferredValue(fileChoices);
   const result = useMemo(
     () =>

@@ -21,9 +21,9 @@ export interface ImportError {
 export interface ImportFile {
   text: string;
   options: ImportOptions;
-  /** The reading before any answer. */
+  /** The parse result before any answer. */
   initialResult: ImportResult;
-  /** As of the pick, so that the import's own records never count as duplicates. */
+  /** Read when the file is picked, so that the import's own records never count as duplicates. */
   storedSubscriptions: readonly Subscription[];
 }
 

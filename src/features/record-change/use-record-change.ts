@@ -9,7 +9,7 @@ interface RecordChanger {
   isBusy: boolean;
 }
 
-/** A write can finish between the two taps of a double tap, so the guard outlasts it. */
+/** A write can finish between the two taps of a double tap, so the guard stays on for this long. */
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function waitForDoubleTapInterval(): Promise<void> {

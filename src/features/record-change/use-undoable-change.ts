@@ -10,7 +10,7 @@ import { useAppContext } from '@/stores/app-context';
 export interface RecordChange {
   /** The records as the user saw them. */
   subscriptions: readonly Subscription[];
-  /** Returns its argument for a record that it leaves alone. */
+  /** Returns its argument for a record that it does not change. */
   transition: (subscription: Subscription, context: ChangeContext) => Subscription;
   haptic: 'success' | 'warning';
   getMessage: (firstChanged: Subscription, changedCount: number) => string;
@@ -22,7 +22,10 @@ interface Revision {
 }
 
 /** The store replaces a record's object whenever it changes, so identity detects any change. */
-function areStored(expected: readonly Subscription[], stored: readonly Subscription[]): boolean {
+function areRecordsUnchanged(
+  expected: readonly Subscription[],
+  stored: readonly Subscription[],
+): boolean {
   const storedSet = new Set(stored);
   return expected.every((subscription) => storedSet.has(subscription));
 }
@@ -41,7 +44,9 @@ export function useUndoableChange(): (change: RecordChange) => Promise<void> {
     const savedSubscriptions = revisions.map(({ before }) => before);
     const isUndone = await dataStore
       .getState()
-      .commit((data) => (areStored(expected, data.subscriptions) ? { savedSubscriptions } : null));
+      .commit((data) =>
+        areRecordsUnchanged(expected, data.subscriptions) ? { savedSubscriptions } : null,
+      );
     showToast({ tone: 'info', message: t(isUndone ? 'undone' : 'undoRefused') });
   }
 
@@ -63,7 +68,7 @@ export function useUndoableChange(): (change: RecordChange) => Promise<void> {
   return async ({ subscriptions, transition, haptic, getMessage }) => {
     const revisions: Revision[] = [];
     await dataStore.getState().commit((data, context) => {
-      if (!areStored(subscriptions, data.subscriptions)) return null;
+      if (!areRecordsUnchanged(subscriptions, data.subscriptions)) return null;
       for (const before of subscriptions) {
         const after = transition(before, context);
         if (after !== before) revisions.push({ before, after });

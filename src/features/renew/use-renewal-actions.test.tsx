@@ -56,7 +56,7 @@ describe('useRenewalActions', () => {
     const subscriptions = [...overdue, buildSubscription({ trialEnd: '2027-01-02' })];
     const { runAction } = await renderActions(subscriptions);
 
-    await runAction(({ catchUp }) => catchUp(subscriptions));
+    await runAction(({ catchUpRecords }) => catchUpRecords(subscriptions));
 
     expect(screen.getByRole('alert')).toHaveTextContent('2 subscriptions caught up');
   });
@@ -66,7 +66,7 @@ describe('useRenewalActions', () => {
       buildSubscription({ nextRenewal }),
     );
     const { runAction, getState } = await renderActions(subscriptions);
-    await runAction(({ catchUp }) => catchUp(subscriptions));
+    await runAction(({ catchUpRecords }) => catchUpRecords(subscriptions));
 
     await pressButton('Undo');
 

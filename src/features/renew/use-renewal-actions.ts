@@ -16,7 +16,7 @@ import { useRenewedMessage } from './use-renewed-message';
 interface RenewalActions {
   runPrimaryAction: (subscription: Subscription, action: PrimaryAction) => void;
   /** Skips the records that are not overdue or cannot renew. One Undo restores all the others. */
-  catchUp: (subscriptions: readonly Subscription[]) => void;
+  catchUpRecords: (subscriptions: readonly Subscription[]) => void;
   /** True while both functions drop calls, which includes a short time after a write. */
   isBusy: boolean;
 }
@@ -45,7 +45,7 @@ export function useRenewalActions(): RenewalActions {
     applyChange({ subscriptions: [subscription], ...changes[action] });
   }
 
-  function catchUp(subscriptions: readonly Subscription[]): void {
+  function catchUpRecords(subscriptions: readonly Subscription[]): void {
     applyChange({
       subscriptions,
       transition: catchUpRenewals,
@@ -55,5 +55,5 @@ export function useRenewalActions(): RenewalActions {
     });
   }
 
-  return { runPrimaryAction, catchUp, isBusy };
+  return { runPrimaryAction, catchUpRecords, isBusy };
 }

@@ -5,7 +5,7 @@ import type { Subscription } from '@/domain/subscription';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useData } from '@/stores/app-context';
 
-/** Returns the function that words the toast for a record that was just renewed. */
+/** Returns the function that formats the toast message for a record that was just renewed. */
 export function useRenewedMessage(): (renewed: Subscription) => string {
   const { t } = useTranslation('actions');
   const { formatShortDate } = useFormatters();

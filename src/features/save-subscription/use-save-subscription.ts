@@ -20,7 +20,7 @@ export function useSaveSubscription(original: Subscription | undefined): Subscri
   const { t } = useTranslation('form');
   const commit = useData((state) => state.commit);
   const { runWrite, isWriting } = useWrite();
-  // Save can still be pressed after the write, while the screen slides away.
+  // Save can still be pressed after the write, during the screen's exit animation.
   const isSavedRef = useRef(false);
 
   async function saveSubscription(submission: FormSubmission): Promise<boolean> {

@@ -18,7 +18,7 @@ interface BackupExporter {
   /** Above 0 only while a long list is being prepared. */
   progressFraction: number;
   exportBackup: (method: DeliveryMethod) => Promise<void>;
-  /** The share sheet does not report whether the file went anywhere, so the user is asked. */
+  /** The share sheet does not report whether the file was delivered, so the user is asked. */
   isShareUnconfirmed: boolean;
   answerShareQuestion: (isSaved: boolean) => void;
 }

@@ -37,7 +37,7 @@ export function EventGrid({ eventsByDate, ...gridProps }: EventGridProps): React
   );
 
   return (
-    // Reaches into the gutter, so that a day is 44 points wide on a 320-point screen.
+    // Extends into the gutter, so that a day is 44 points wide on a 320-point screen.
     <View className="-mx-3.5">
       <MonthGrid {...gridProps} month={gridProps.selectedDate} markers={markers} />
     </View>

@@ -13,11 +13,11 @@ interface CatchUpSheetProps {
 
 export function CatchUpSheet({ isOpen, onClose, subscriptions }: CatchUpSheetProps): ReactElement {
   const { t } = useTranslation('dashboard');
-  const { catchUp } = useRenewalActions();
+  const { catchUpRecords } = useRenewalActions();
 
   function handleConfirm(): void {
     onClose();
-    catchUp(subscriptions);
+    catchUpRecords(subscriptions);
   }
 
   return (

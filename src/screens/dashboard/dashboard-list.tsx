@@ -19,7 +19,7 @@ export function DashboardList(): ReactElement {
   const subscriptions = useData((state) => state.subscriptions);
   const today = useData((state) => state.today);
   const [subscriptionToCancel, setSubscriptionToCancel] = useState<Subscription | null>(null);
-  // The sheet holds its own list, so that its count does not drop to 0 while it slides away.
+  // The sheet holds its own list, so that its count does not drop to 0 during its exit animation.
   const [catchUpRequest, setCatchUpRequest] = useState({
     isOpen: false,
     subscriptions: [] as Subscription[],

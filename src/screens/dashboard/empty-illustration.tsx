@@ -4,18 +4,18 @@ import { useWindowDimensions, View } from 'react-native';
 import { joinClassNames } from '@/shared/ui/class-names';
 import { IconTile } from '@/shared/ui/icon-tile';
 
-const SKETCHED_ROWS = [
+const SKELETON_ROWS = [
   { icon: 'film', tone: 'accent', className: 'w-full' },
   { icon: 'hourglass', tone: 'trial', className: 'w-[90%] opacity-70' },
   { icon: 'shield-checkmark', tone: 'success', className: 'w-4/5 opacity-40' },
 ] as const;
 
-/** A shorter screen shows one row fewer, which leaves room for the buttons below. */
+/** A shorter screen shows one row fewer, so that the buttons below stay visible. */
 const MIN_HEIGHT_FOR_ALL_ROWS = 640;
 
 export function EmptyIllustration(): ReactElement {
   const { height } = useWindowDimensions();
-  const rows = height < MIN_HEIGHT_FOR_ALL_ROWS ? SKETCHED_ROWS.slice(0, -1) : SKETCHED_ROWS;
+  const rows = height < MIN_HEIGHT_FOR_ALL_ROWS ? SKELETON_ROWS.slice(0, -1) : SKELETON_ROWS;
 
   return (
     <View className="w-full max-w-[290px] items-center gap-2">

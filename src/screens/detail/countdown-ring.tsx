@@ -30,7 +30,7 @@ const MIN_PROGRESS = 0.01;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** Decorative: the countdown stands beside it as text, which is also what scales. */
+/** Decorative: the adjacent countdown text has the same value and follows the font scale. */
 export function CountdownRing({ dayCount, progress, tone }: CountdownRingProps): ReactElement {
   const { t } = useTranslation('detail');
   const { formatInteger } = useFormatters();

@@ -6,7 +6,7 @@ import { flushAsyncWork, pressButton } from '@test/app/controls';
 
 describe('Mark renewed', () => {
   it('writes once when the write finishes between the taps of a double tap', async () => {
-    const { getStored } = await renderDetail(buildSubscription());
+    const { getStoredRecord } = await renderDetail(buildSubscription());
     const button = screen.getByRole('button', { name: 'Mark renewed' });
     jest.useFakeTimers();
 
@@ -16,16 +16,18 @@ describe('Mark renewed', () => {
     await act(() => jest.advanceTimersByTimeAsync(300));
     jest.useRealTimers();
 
-    expect(getStored()?.nextRenewal).toBe('2027-02-16');
+    expect(getStoredRecord()?.nextRenewal).toBe('2027-02-16');
   });
 
   it('renews again on a deliberate second press', async () => {
-    const { getStored } = await renderDetail(buildSubscription({ nextRenewal: '2027-01-31' }));
+    const { getStoredRecord } = await renderDetail(
+      buildSubscription({ nextRenewal: '2027-01-31' }),
+    );
 
     await pressButton('Mark renewed');
     await pressButton('Mark renewed');
 
-    expect(getStored()?.nextRenewal).toBe('2027-03-31');
+    expect(getStoredRecord()?.nextRenewal).toBe('2027-03-31');
   });
 
   it('reports a full disk', async () => {
@@ -40,29 +42,31 @@ describe('Mark renewed', () => {
 
 describe('the other actions', () => {
   it('catches up a record that is several cycles behind', async () => {
-    const { getStored } = await renderDetail(buildSubscription({ nextRenewal: '2026-10-20' }));
+    const { getStoredRecord } = await renderDetail(
+      buildSubscription({ nextRenewal: '2026-10-20' }),
+    );
 
     await pressButton('Catch up to Jan 20');
 
-    expect(getStored()?.nextRenewal).toBe('2027-01-20');
+    expect(getStoredRecord()?.nextRenewal).toBe('2027-01-20');
   });
 
   it('converts a trial', async () => {
-    const { getStored } = await renderDetail(buildSubscription({ trialEnd: '2027-01-13' }));
+    const { getStoredRecord } = await renderDetail(buildSubscription({ trialEnd: '2027-01-13' }));
 
     await pressButton('Trial converted');
 
-    expect(getStored()).toMatchObject({ status: 'active', nextRenewal: '2027-01-13' });
+    expect(getStoredRecord()).toMatchObject({ status: 'active', nextRenewal: '2027-01-13' });
   });
 
   it('ends a past one-time record', async () => {
-    const { getStored } = await renderDetail(
+    const { getStoredRecord } = await renderDetail(
       buildSubscription({ cycle: { kind: 'oneTime' }, nextRenewal: '2027-01-08' }),
     );
 
     await pressButton('Mark as ended');
 
-    expect(getStored()?.status).toBe('canceled');
+    expect(getStoredRecord()?.status).toBe('canceled');
   });
 
   it('shows the saved cancellation details before canceling', async () => {
@@ -75,22 +79,22 @@ describe('the other actions', () => {
 
   it('restores a canceled record with Undo', async () => {
     const subscription = buildSubscription();
-    const { getStored } = await renderDetail(subscription);
+    const { getStoredRecord } = await renderDetail(subscription);
     await pressButton('Cancel');
     await pressButton('Mark canceled');
 
     await pressButton('Undo');
 
-    expect(getStored()).toEqual(subscription);
+    expect(getStoredRecord()).toEqual(subscription);
   });
 
   it('reactivates on the picked date', async () => {
-    const { getStored } = await renderDetail(buildSubscription({ status: 'canceled' }));
+    const { getStoredRecord } = await renderDetail(buildSubscription({ status: 'canceled' }));
 
     await pressButton('Reactivate');
     await pressButton('One cycle from today');
 
-    expect(getStored()).toMatchObject({ status: 'active', nextRenewal: '2027-02-11' });
+    expect(getStoredRecord()).toMatchObject({ status: 'active', nextRenewal: '2027-02-11' });
   });
 });
 
@@ -103,11 +107,11 @@ describe('Delete', () => {
   }
 
   it('deletes the record after confirmation', async () => {
-    const { getStored } = await renderDetail(buildSubscription());
+    const { getStoredRecord } = await renderDetail(buildSubscription());
 
     await confirmDelete();
 
-    expect(getStored()).toBeUndefined();
+    expect(getStoredRecord()).toBeUndefined();
   });
 
   it('leaves the screen', async () => {

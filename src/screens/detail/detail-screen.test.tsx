@@ -70,11 +70,11 @@ describe('the price history', () => {
   });
 
   it('removes a past entry at once', async () => {
-    const { getStored } = await renderDetail(RISEN_PRICE);
+    const { getStoredRecord } = await renderDetail(RISEN_PRICE);
 
     await pressButton('Remove price EUR 9.99 from Mar 16, 2025');
 
-    expect(getStored()?.priceHistory).toMatchObject([{ priceMinor: 1299 }]);
+    expect(getStoredRecord()?.priceHistory).toMatchObject([{ priceMinor: 1299 }]);
   });
 
   it('names the price that returns before removing the current one', async () => {
@@ -86,12 +86,12 @@ describe('the price history', () => {
   });
 
   it('returns to the earlier price once that is confirmed', async () => {
-    const { getStored } = await renderDetail(RISEN_PRICE);
+    const { getStoredRecord } = await renderDetail(RISEN_PRICE);
 
     await pressButton('Remove price EUR 12.99 from Jul 16, 2026');
     await pressButton('Remove price');
 
-    expect(getStored()?.priceMinor).toBe(999);
+    expect(getStoredRecord()?.priceMinor).toBe(999);
   });
 
   it('lists only the latest entries of a long history at first', async () => {

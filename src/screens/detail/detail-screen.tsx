@@ -30,9 +30,9 @@ export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const { runPrimaryAction, catchUp, isBusy } = useRenewalActions();
+  const { runPrimaryAction, catchUpRecords, isBusy } = useRenewalActions();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
-  // Keeps a deleted record on the screen while the screen slides out.
+  // Keeps a deleted record rendered during the screen's exit animation.
   const [recordToDelete, setRecordToDelete] = useState<Subscription | null>(null);
   const subscription = useSubscription(subscriptionId) ?? recordToDelete;
   if (!subscription) return <RecordNotFound />;
@@ -70,7 +70,10 @@ export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement {
       <ScrollView contentContainerClassName="gap-3 px-gutter pb-5">
         <HeroCard subscription={subscription} />
         <DeadlineBanner subscription={subscription} />
-        <CatchUpBanner subscription={subscription} onCatchUp={() => catchUp([subscription])} />
+        <CatchUpBanner
+          subscription={subscription}
+          onCatchUp={() => catchUpRecords([subscription])}
+        />
         <CostCards subscription={subscription} />
         <PriceHistoryCard subscription={subscription} />
         <RemindersCard subscription={subscription} />

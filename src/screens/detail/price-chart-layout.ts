@@ -5,7 +5,7 @@ export interface ChartStep {
   x: number;
   y: number;
   endX: number;
-  /** The step's line, starting with the riser from the previous step of its series. */
+  /** The step's line, starting with the vertical segment from the previous step of its series. */
   linePath: string;
   label: { text: string; x: number } | null;
 }
@@ -31,7 +31,7 @@ function getY({ level }: PricePoint): number {
  * apart and in order. Each label lies within its own step. When one does not fit, only the highest
  * point keeps its label, as no line can cross that one.
  */
-export function layOutPriceChart(
+export function calculateChartSteps(
   seriesList: readonly (readonly PricePoint[])[],
   width: number,
   getLabel: (point: PricePoint) => string,
@@ -52,7 +52,7 @@ export function layOutPriceChart(
       const precedesOtherSeries = point === series.at(-1) && point !== points.at(-1);
       const endX = x + stepWidth - (precedesOtherSeries ? SERIES_GAP : 0);
       const text = getLabel(point);
-      // After a fall the riser stands above the point, so the label moves to its right.
+      // After a decrease the vertical segment is above the point, so the label moves right.
       const preferredX = previousY < y ? x + LABEL_OFFSET : x - LABEL_OFFSET;
       const labelX = Math.min(preferredX, width - text.length * CHARACTER_WIDTH);
       const label = hasRoomForLabels || point === highestPoint ? { text, x: labelX } : null;

@@ -13,7 +13,7 @@ import { AppText } from '@/shared/ui/app-text';
 import {
   CHART_HEIGHT,
   LABEL_FONT_SIZE,
-  layOutPriceChart,
+  calculateChartSteps,
   POINT_RADIUS,
 } from './price-chart-layout';
 
@@ -33,7 +33,7 @@ export function PriceChart({ entries }: PriceChartProps): ReactElement {
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const hasSeveralCurrencies = new Set(entries.map(({ currency }) => currency)).size > 1;
   const formatLabel = hasSeveralCurrencies ? formatMoney : formatAmount;
-  const steps = layOutPriceChart(createPriceSeries(entries), width, ({ amountMinor, entry }) =>
+  const steps = calculateChartSteps(createPriceSeries(entries), width, ({ amountMinor, entry }) =>
     formatLabel(amountMinor, entry.currency),
   );
   const pastSteps = steps.filter(({ point }) => point.entry.phase !== 'upcoming');

@@ -27,7 +27,7 @@ export function EraseScreen(): ReactElement {
   const [confirmationText, setConfirmationText] = useState('');
   const confirmationWord = t('erase.confirmationWord');
   const isConfirmed = isEraseConfirmation(confirmationText, confirmationWord);
-  // A reset mounts the tabs afresh, which drops their search text and scroll positions.
+  // A reset remounts the tabs, which clears their search text and scroll positions.
   const { eraseAllData, isErasing } = useErase(() =>
     navigation.reset({ routes: [{ name: 'Tabs' }] }),
   );

@@ -11,7 +11,7 @@ import { useImportWrite } from '@/features/import/use-import-write';
 import { ColumnRow } from './column-row';
 import { MissingDateSheets, type DateSheetState } from './missing-date-sheets';
 import { PreviewFooter } from './preview-footer';
-import { findOpenItemIndex, listPreviewItems, type PreviewItem } from './preview-items';
+import { findUnresolvedItemIndex, listPreviewItems, type PreviewItem } from './preview-items';
 import { PreviewSectionHeader } from './preview-section-header';
 import { PreviewSummary } from './preview-summary';
 import { QuestionCard } from './question-card';
@@ -32,15 +32,15 @@ export function ImportPreview({ file, onImported }: ImportPreviewProps): ReactEl
   const [dateSheet, setDateSheet] = useState<DateSheetState>({ openSheet: null, record: null });
   const listRef = useRef<FlashListRef<PreviewItem>>(null);
   const items = listPreviewItems(result, plan, showsColumns);
-  const openItemIndex = findOpenItemIndex(items, draft);
+  const unresolvedItemIndex = findUnresolvedItemIndex(items, draft);
 
-  function showOpenItem(): void {
+  function showUnresolvedItem(): void {
     void listRef.current?.scrollToIndex({
-      index: openItemIndex,
+      index: unresolvedItemIndex,
       viewPosition: 0.2,
       animated: true,
     });
-    const item = items[openItemIndex];
+    const item = items[unresolvedItemIndex];
     if (item?.type === 'undated') setDateSheet({ openSheet: 'calendar', record: item.record });
   }
 
@@ -115,7 +115,7 @@ export function ImportPreview({ file, onImported }: ImportPreviewProps): ReactEl
       <PreviewFooter
         draft={draft}
         progress={progress}
-        onShowOpenItem={openItemIndex === -1 ? undefined : showOpenItem}
+        onShowUnresolvedItem={unresolvedItemIndex === -1 ? undefined : showUnresolvedItem}
         onImport={() => writeRecords(plan.addedRecords)}
       />
       <MissingDateSheets draft={draft} state={dateSheet} onChange={setDateSheet} />

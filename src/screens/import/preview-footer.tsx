@@ -12,15 +12,15 @@ interface PreviewFooterProps {
   /** The fraction written, or null while no write is running. */
   progress: number | null;
   onImport: () => void;
-  /** Undefined when no decision is open. */
-  onShowOpenItem?: () => void;
+  /** Undefined when no item is unresolved. */
+  onShowUnresolvedItem?: () => void;
 }
 
 export function PreviewFooter({
   draft,
   progress,
   onImport,
-  onShowOpenItem,
+  onShowUnresolvedItem,
 }: PreviewFooterProps): ReactElement {
   const { t } = useTranslation('importing');
   const { addedRecords, openQuestionCount, missingDateCount, canImport } = draft.plan;
@@ -44,9 +44,9 @@ export function PreviewFooter({
       <Button
         label={getLabel()}
         variant={canImport ? 'primary' : 'secondary'}
-        isDisabled={!canImport && !onShowOpenItem}
+        isDisabled={!canImport && !onShowUnresolvedItem}
         isLoading={progress !== null || draft.isStale}
-        onPress={onShowOpenItem ?? onImport}
+        onPress={onShowUnresolvedItem ?? onImport}
         className="grow"
       />
     </ScreenFooter>

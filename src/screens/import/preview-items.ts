@@ -26,7 +26,7 @@ function createSection(section: PreviewSection, rows: RowItem[]): PreviewItem[] 
   return rows.length === 0 ? [] : [{ type: 'header', id: section, count: rows.length }, ...rows];
 }
 
-/** One flat list, with what needs the user's attention first. */
+/** One flat list, with the sections that need input first. */
 export function listPreviewItems(
   { columns, questions, rejectedRows }: ImportResult,
   { undatedRecords, duplicates, completeRecords }: ImportPlan,
@@ -63,7 +63,7 @@ export function listPreviewItems(
 }
 
 /** The index of the first question or date that blocks the import, or -1. */
-export function findOpenItemIndex(
+export function findUnresolvedItemIndex(
   items: readonly PreviewItem[],
   { answers, skipsUndatedRows }: ImportDraft,
 ): number {

@@ -23,7 +23,7 @@ function SummaryCard({ result, plan }: Pick<PreviewSummaryProps, 'result' | 'pla
   const { formatInteger } = useFormatters();
   const addedCount = plan.addedRecords.length;
   const rejectedCount = result.rejectedRows.length;
-  const figures = [
+  const labeledCounts = [
     { label: t('summary.added'), count: addedCount, tone: 'accent' },
     {
       label: t('summary.skipped'),
@@ -39,7 +39,7 @@ function SummaryCard({ result, plan }: Pick<PreviewSummaryProps, 'result' | 'pla
         {t(`formats.${result.format}.name`)}
       </AppText>
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-        {figures.map(({ label, count, tone }) => (
+        {labeledCounts.map(({ label, count, tone }) => (
           <View key={label} accessible className="grow">
             <AppText variant="title" tone={count === 0 ? 'muted' : tone} isTabular>
               {formatInteger(count)}

@@ -1,6 +1,6 @@
 const MAX_VALUE_LENGTH = 40;
 
-/** A cell can hold pages of text, and the preview needs only enough to recognize it. */
+/** Collapses whitespace and truncates `text`, as a cell has no length limit. */
 export function shortenValue(text: string): string {
   const characters = Array.from(text.slice(0, 2 * MAX_VALUE_LENGTH + 1).replace(/\s+/g, ' '));
   const shortText = characters.slice(0, MAX_VALUE_LENGTH).join('');

@@ -17,7 +17,7 @@ const CYCLE_KINDS = ['monthly', 'yearly', 'weekly', 'quarterly', 'semiannual', '
 const PRICE_BASES = ['charge', 'average'] as const;
 const SUGGESTED_CURRENCY_COUNT = 3;
 
-/** The wording of `question` and its choices. */
+/** Returns the localized text and choices of `question`. */
 export function useQuestionContent(
   question: ImportQuestion,
   answers: ImportAnswers,

@@ -19,22 +19,22 @@ const PAGE_SIZE = 10;
 
 export function CategoryCard({ costs, currency }: CategoryCardProps): ReactElement {
   const { t } = useTranslation('spending');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleBarCount, setVisibleBarCount] = useState(PAGE_SIZE);
 
   return (
     <Card className="gap-3">
       <AppText role="heading" weight="semibold">
         {t('categories.title')}
       </AppText>
-      {costs.slice(0, visibleCount).map((cost) => (
+      {costs.slice(0, visibleBarCount).map((cost) => (
         <CategoryBar key={cost.categoryId ?? ''} cost={cost} currency={currency} />
       ))}
-      {costs.length > visibleCount && (
+      {costs.length > visibleBarCount && (
         <Button
           variant="text"
           size="compact"
           label={t('categories.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          onPress={() => setVisibleBarCount(visibleBarCount + PAGE_SIZE)}
           className="-mb-2"
         />
       )}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Subscription } from '@/domain/subscription';
 import { useAppContext, useData } from '@/stores/app-context';
 
-/** The records as of the last time the screen was focused, so a hidden tab derives nothing anew. */
+/** The records as of the last time the screen was focused, so a hidden tab recomputes nothing. */
 export function useFocusedSubscriptions(): readonly Subscription[] {
   const isFocused = useIsFocused();
   const { dataStore } = useAppContext();

@@ -13,7 +13,7 @@ import { useCategory, useData } from '@/stores/app-context';
 
 import { useChangeValues, useFormField } from './use-form-field';
 
-/** In half a row, a longer name would break inside a word to make room for the chevron. */
+/** In half a row, a longer name would break inside a word beside the chevron. */
 const MAX_LENGTH_WITH_CHEVRON = 9;
 
 export function CategoryField(): ReactElement {

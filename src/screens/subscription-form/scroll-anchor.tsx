@@ -15,7 +15,7 @@ interface ScrollAnchorProps {
 
 export const ScrollRequestContext = createContext<ScrollRequest | null>(null);
 
-/** Answers a request for its field, also when it mounts after the request, in the disclosure. */
+/** Handles a request for `fieldName`, also when it mounts later, inside the disclosure. */
 export function ScrollAnchor({ fieldName, children }: ScrollAnchorProps): ReactElement {
   const request = use(ScrollRequestContext);
   const viewRef = useRef<ViewInstance>(null);

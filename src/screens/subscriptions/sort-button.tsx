@@ -13,7 +13,7 @@ interface SortButtonProps {
 }
 
 const SORT_ICONS = { nextDate: 'calendar', name: 'text', monthlyCost: 'wallet' } as const;
-/** At the default text size. With less room the label would wrap below the title. */
+/** At the default text size. At a smaller width the label would wrap below the title. */
 const MIN_WIDTH_FOR_LABEL = 375;
 
 export function SortButton({ sort, onChange }: SortButtonProps): ReactElement {

@@ -3,28 +3,28 @@ import { buildDeviceLocale } from '@test/builders/device-locale';
 import { createFormatters } from './formatters';
 
 const TODAY = '2027-01-11';
-const british = createFormatters('en', buildDeviceLocale());
-const american = createFormatters(
+const britishFormatters = createFormatters('en', buildDeviceLocale());
+const americanFormatters = createFormatters(
   'en',
   buildDeviceLocale({ regionCode: 'US', uses24HourClock: false }),
 );
 
 describe('dates', () => {
   it("follows the region's order", () => {
-    expect(british.formatDate('2027-01-22')).toBe('22 Jan 2027');
-    expect(american.formatDate('2027-01-22')).toBe('Jan 22, 2027');
+    expect(britishFormatters.formatDate('2027-01-22')).toBe('22 Jan 2027');
+    expect(americanFormatters.formatDate('2027-01-22')).toBe('Jan 22, 2027');
   });
 
   it("uses the language's words in another region", () => {
-    const german = createFormatters('de', buildDeviceLocale({ regionCode: 'US' }));
+    const germanFormatters = createFormatters('de', buildDeviceLocale({ regionCode: 'US' }));
 
-    expect(german.formatMonthYear('2027-03-01')).toBe('März 2027');
+    expect(germanFormatters.formatMonthYear('2027-03-01')).toBe('März 2027');
   });
 
   it('capitalizes a month heading in a language with lower-case months', () => {
-    const french = createFormatters('fr', buildDeviceLocale());
+    const frenchFormatters = createFormatters('fr', buildDeviceLocale());
 
-    expect(french.formatMonthYear('2027-03-01')).toBe('Mars 2027');
+    expect(frenchFormatters.formatMonthYear('2027-03-01')).toBe('Mars 2027');
   });
 
   it('uses the Gregorian year in a region with another calendar', () => {
@@ -40,15 +40,17 @@ describe('dates', () => {
   });
 
   it('omits the current year', () => {
-    expect(american.formatShortDate('2027-01-16', TODAY)).toBe('Jan 16');
-    expect(american.formatLongDate('2027-01-16', TODAY)).toBe('Saturday, January 16');
-    expect(american.formatWeekdayDate('2027-01-19', TODAY)).toBe('Tue, Jan 19');
+    expect(americanFormatters.formatShortDate('2027-01-16', TODAY)).toBe('Jan 16');
+    expect(americanFormatters.formatLongDate('2027-01-16', TODAY)).toBe('Saturday, January 16');
+    expect(americanFormatters.formatWeekdayDate('2027-01-19', TODAY)).toBe('Tue, Jan 19');
   });
 
   it('includes any other year', () => {
-    expect(american.formatShortDate('2028-01-01', TODAY)).toBe('Jan 1, 2028');
-    expect(american.formatLongDate('2026-12-31', TODAY)).toBe('Thursday, December 31, 2026');
-    expect(american.formatWeekdayDate('2028-01-01', TODAY)).toBe('Sat, Jan 1, 2028');
+    expect(americanFormatters.formatShortDate('2028-01-01', TODAY)).toBe('Jan 1, 2028');
+    expect(americanFormatters.formatLongDate('2026-12-31', TODAY)).toBe(
+      'Thursday, December 31, 2026',
+    );
+    expect(americanFormatters.formatWeekdayDate('2028-01-01', TODAY)).toBe('Sat, Jan 1, 2028');
   });
 
   it.each([
@@ -56,17 +58,19 @@ describe('dates', () => {
     ['short', 'Jan'],
     ['narrow', 'J'],
   ] as const)('writes the %s month name', (width, expected) => {
-    expect(british.formatMonth('2027-01-31', width)).toBe(expected);
+    expect(britishFormatters.formatMonth('2027-01-31', width)).toBe(expected);
   });
 
   it('lists weekday names from Sunday', () => {
-    expect(british.getWeekdayNames('short').join(' ')).toBe('Sun Mon Tue Wed Thu Fri Sat');
+    expect(britishFormatters.getWeekdayNames('short').join(' ')).toBe(
+      'Sun Mon Tue Wed Thu Fri Sat',
+    );
   });
 });
 
 describe('formatTime', () => {
   it('keeps a 24-hour time', () => {
-    expect(british.formatTime('09:00')).toBe('09:00');
+    expect(britishFormatters.formatTime('09:00')).toBe('09:00');
   });
 
   it.each([
@@ -74,7 +78,7 @@ describe('formatTime', () => {
     ['12:30', /^12:30\sPM$/],
     ['21:00', /^9:00\sPM$/],
   ])('converts %s for a 12-hour clock', (time, expectedPattern) => {
-    expect(american.formatTime(time)).toMatch(expectedPattern);
+    expect(americanFormatters.formatTime(time)).toMatch(expectedPattern);
   });
 });
 
@@ -82,11 +86,19 @@ describe('compareNames', () => {
   it("sorts by the language's collation", () => {
     const names = ['Zoo', 'École', 'baguette', 'Alpha'];
 
-    expect(names.sort(british.compareNames)).toEqual(['Alpha', 'baguette', 'École', 'Zoo']);
+    expect(names.sort(britishFormatters.compareNames)).toEqual([
+      'Alpha',
+      'baguette',
+      'École',
+      'Zoo',
+    ]);
   });
 
   it('sorts numbers by value', () => {
-    expect(['Line 10', 'Line 2'].sort(british.compareNames)).toEqual(['Line 2', 'Line 10']);
+    expect(['Line 10', 'Line 2'].sort(britishFormatters.compareNames)).toEqual([
+      'Line 2',
+      'Line 10',
+    ]);
   });
 });
 

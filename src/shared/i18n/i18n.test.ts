@@ -30,13 +30,13 @@ const userTextArbitrary = fc
   .array(fc.oneof(fc.constantFrom(...SYNTAX_SAMPLES), fc.string()), { maxLength: 4 })
   .map((fragments) => fragments.join(''));
 
-const english = getI18nInstance('en');
-english.addResourceBundle('en', 'test', {
+const englishInstance = getI18nInstance('en');
+englishInstance.addResourceBundle('en', 'test', {
   sentence: '{{name}} costs {{amount}} ({{date}}), says {{name}}',
 });
 
 function translateSentence(values: { name: string; amount: string; date: string }): string {
-  return english.t('test:sentence', values);
+  return englishInstance.t('test:sentence', values);
 }
 
 describe('interpolation', () => {
@@ -60,10 +60,10 @@ describe('interpolation', () => {
 
 describe('getI18nInstance', () => {
   it('selects Russian plural forms without a native Intl.PluralRules', () => {
-    const russian = getI18nInstance('ru');
-    russian.addResourceBundle('ru', 'test', { n_one: 'one', n_few: 'few', n_many: 'many' });
+    const russianInstance = getI18nInstance('ru');
+    russianInstance.addResourceBundle('ru', 'test', { n_one: 'one', n_few: 'few', n_many: 'many' });
 
-    expect([21, 3, 11].map((count) => russian.t('test:n', { count }))).toEqual([
+    expect([21, 3, 11].map((count) => russianInstance.t('test:n', { count }))).toEqual([
       'one',
       'few',
       'many',
@@ -71,7 +71,7 @@ describe('getI18nInstance', () => {
   });
 
   it('falls back to English for a key that a language lacks', () => {
-    english.addResourceBundle('en', 'test', { untranslated: 'English only' });
+    englishInstance.addResourceBundle('en', 'test', { untranslated: 'English only' });
 
     expect(getI18nInstance('de').t('test:untranslated')).toBe('English only');
   });

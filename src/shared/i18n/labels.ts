@@ -57,7 +57,7 @@ function getOffsetsLabel(t: Translate, offsets: readonly number[]): string {
   return t(includesSameDay ? 'offsets.beforeAndSameDay' : 'offsets.before', { days });
 }
 
-/** The wording of domain values that several screens share. */
+/** The localized text of domain values that several screens share. */
 export function createLabels({ language, t }: Localization): Labels {
   return {
     getCycleLabel: (cycle) => getCycleLabel(t, cycle),

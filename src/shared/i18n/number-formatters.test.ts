@@ -2,8 +2,8 @@ import { buildDeviceLocale } from '@test/builders/device-locale';
 
 import { createNumberFormatters } from './number-formatters';
 
-const british = createNumberFormatters('en-GB', buildDeviceLocale());
-const german = createNumberFormatters(
+const britishFormatters = createNumberFormatters('en-GB', buildDeviceLocale());
+const germanFormatters = createNumberFormatters(
   'en-DE',
   buildDeviceLocale({ decimalSeparator: ',', groupingSeparator: '.' }),
 );
@@ -19,30 +19,30 @@ describe('formatAmount', () => {
     [1234, 'KWD', '1.234'],
     [Number.MAX_SAFE_INTEGER, 'EUR', '90,071,992,547,409.91'],
   ] as const)('writes %d minor units of %s as %s', (amountMinor, currency, expected) => {
-    expect(british.formatAmount(amountMinor, currency)).toBe(expected);
+    expect(britishFormatters.formatAmount(amountMinor, currency)).toBe(expected);
   });
 
   it("uses the device's separators", () => {
-    expect(german.formatAmount(139_008, 'EUR')).toBe('1.390,08');
+    expect(germanFormatters.formatAmount(139_008, 'EUR')).toBe('1.390,08');
   });
 });
 
 it('writes money with the code first', () => {
-  expect(british.formatMoney(1000, 'EUR')).toBe('EUR 10.00');
+  expect(britishFormatters.formatMoney(1000, 'EUR')).toBe('EUR 10.00');
 });
 
 it('writes suffixed money with the code last', () => {
-  expect(british.formatMoneySuffixed(1299, 'EUR')).toBe('12.99 EUR');
+  expect(britishFormatters.formatMoneySuffixed(1299, 'EUR')).toBe('12.99 EUR');
 });
 
 it('writes a price input without grouping', () => {
-  expect(german.formatPriceInput(139_008, 'EUR')).toBe('1390,08');
+  expect(germanFormatters.formatPriceInput(139_008, 'EUR')).toBe('1390,08');
 });
 
 it('groups the digits of an integer', () => {
-  expect(german.formatInteger(5000)).toBe('5.000');
+  expect(germanFormatters.formatInteger(5000)).toBe('5.000');
 });
 
 it('rounds a ratio to a whole percentage', () => {
-  expect(british.formatPercent(0.346)).toBe('35%');
+  expect(britishFormatters.formatPercent(0.346)).toBe('35%');
 });

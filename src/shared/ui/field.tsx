@@ -7,7 +7,7 @@ import { FieldError } from './field-error';
 
 export interface FieldProps {
   label: string;
-  /** Leaves the label to screen readers only. */
+  /** Exposes the label only to screen readers. */
   isLabelHidden?: boolean;
   error?: string;
   /** Shown below the control while there is no error. */

@@ -22,7 +22,7 @@ export function Monogram({ name, tileSize, color }: MonogramProps): ReactElement
   return (
     <AppText
       weight="bold"
-      // The monogram is a picture in a tile of fixed size.
+      // The tile has a fixed size.
       allowFontScaling={false}
       style={{
         color,

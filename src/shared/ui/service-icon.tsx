@@ -17,7 +17,7 @@ interface ServiceIconProps {
   size?: number;
 }
 
-/** Decorative: the record's name always stands beside it. */
+/** Decorative: the record's name is always rendered beside it. */
 export function ServiceIcon({
   name,
   serviceId,
@@ -29,7 +29,7 @@ export function ServiceIcon({
   if (service) return <BrandTile service={service} size={size} />;
 
   const color = category?.color ?? colors.accent;
-  // The user's own categories share one icon, so an initial tells their records apart better.
+  // The user's own categories share one icon, so an initial distinguishes their records.
   if (category?.builtIn || name.trim() === '') {
     return <IconTile icon={getCategoryIconName(category)} color={color} size={size} />;
   }

@@ -9,7 +9,7 @@ const useTouchGuardStore = create(() => ({ isSuspended: false }));
 let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
 /**
- * Call it when a tap replaces what is under the finger. The second tap of a double tap would
+ * Call it when a tap replaces the view at its position. The second tap of a double tap would
  * otherwise press the control that takes its position, such as "Mark renewed" after "Save".
  */
 export function suspendTouches(): void {
@@ -23,6 +23,6 @@ export function suspendTouches(): void {
 
 export function TouchGuard(): ReactElement | null {
   const isSuspended = useTouchGuardStore((state) => state.isSuspended);
-  // An empty view would be flattened away, and would then receive no touches.
+  // An empty view would be removed by view flattening, and would then receive no touches.
   return isSuspended ? <View collapsable={false} className="absolute inset-0" /> : null;
 }

@@ -31,22 +31,22 @@ export function OffsetPicker({ offsets, onChange }: OffsetPickerProps): ReactEle
   const { t } = useTranslation('form');
   const { getOffsetsLabel } = useLabels();
   const [isCustomOpen, setIsCustomOpen] = useState(false);
-  const [isRefused, setIsRefused] = useState(false);
+  const [hasLimitError, setHasLimitError] = useState(false);
 
-  const isFull = offsets.length >= LIMITS.reminderOffsetCount;
+  const isAtLimit = offsets.length >= LIMITS.reminderOffsetCount;
   const chipOffsets = sortOffsets([...new Set([...PRESET_OFFSETS, ...offsets])]).reverse();
 
   function toggleOffset(offset: number): void {
     const isSelected = offsets.includes(offset);
     setIsCustomOpen(false);
-    setIsRefused(!isSelected && isFull);
+    setHasLimitError(!isSelected && isAtLimit);
     if (isSelected) onChange(offsets.filter((other) => other !== offset));
-    else if (!isFull) onChange(sortOffsets([...offsets, offset]));
+    else if (!isAtLimit) onChange(sortOffsets([...offsets, offset]));
   }
 
   function toggleCustomField(): void {
-    setIsRefused(!isCustomOpen && isFull);
-    setIsCustomOpen(!isCustomOpen && !isFull);
+    setHasLimitError(!isCustomOpen && isAtLimit);
+    setIsCustomOpen(!isCustomOpen && !isAtLimit);
   }
 
   return (
@@ -76,7 +76,7 @@ export function OffsetPicker({ offsets, onChange }: OffsetPickerProps): ReactEle
           onClose={() => setIsCustomOpen(false)}
         />
       )}
-      {isRefused && (
+      {hasLimitError && (
         <FieldError message={t('offsets.tooMany', { max: LIMITS.reminderOffsetCount })} />
       )}
     </View>

@@ -13,7 +13,7 @@ interface AnimatedCellProps extends Pick<
 
 const FADE_IN = FadeIn.duration(250);
 const FADE_OUT = FadeOut.duration(120);
-const MOVE = LinearTransition.springify()
+const LAYOUT_TRANSITION = LinearTransition.springify()
   .mass(SPRING_CONFIG.mass)
   .damping(SPRING_CONFIG.damping)
   .stiffness(SPRING_CONFIG.stiffness);
@@ -33,7 +33,7 @@ export function AnimatedCell({ ref, style, onLayout, children }: AnimatedCellPro
       style={frameStyle}
       onLayout={onLayout}
       entering={isAnimated ? FADE_IN : undefined}
-      layout={isAnimated ? MOVE : undefined}
+      layout={isAnimated ? LAYOUT_TRANSITION : undefined}
       exiting={FADE_OUT}
     >
       {children}

@@ -21,7 +21,7 @@ interface SwipeableRowProps {
 
 /** One button and the gap before it. */
 const ACTION_WIDTH = 100;
-/** The card slides over the gutter to the edge of the screen. */
+/** A swipe translates the card across the gutter to the edge of the screen. */
 const CONTAINER_STYLE: ViewStyle = { overflow: 'visible' };
 
 /** A swipe only reveals the actions. Screen readers reach them as accessibility actions. */
