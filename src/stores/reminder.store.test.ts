@@ -1,5 +1,7 @@
+import { createRestoredData } from '@/domain/backup/backup-restoration';
 import { createInitialData } from '@/domain/user-data';
 import { TEST_REMINDER_ID } from '@/services/reminders/notification-content';
+import { buildBackup } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
 import { ReminderHarness } from '@test/reminders/reminder-harness';
 
@@ -14,6 +16,12 @@ function getWarning({ reminderStore }: ReminderHarness) {
 function buildDataFromAnotherPhone() {
   const data = createInitialData('EUR');
   return { ...data, subscriptions: [trial], settings: { ...data.settings, permissionAsked: true } };
+}
+
+async function restoreFromAnotherPhone(harness: ReminderHarness): Promise<void> {
+  const { replaceAll, settings } = harness.dataStore.getState();
+  await replaceAll(createRestoredData(await buildBackup(buildDataFromAnotherPhone()), settings));
+  await harness.waitForIdle();
 }
 
 describe('the permission prompt', () => {
@@ -51,10 +59,9 @@ describe('the permission prompt', () => {
     expect(harness.scheduler.promptCount).toBe(1);
   });
 
-  it('appears after a restore whose backup says that it was shown', async () => {
+  it('appears after a restore from a phone that had shown it', async () => {
     const harness = await new ReminderHarness().launch();
-    await harness.dataStore.getState().replaceAll(buildDataFromAnotherPhone());
-    await harness.waitForIdle();
+    await restoreFromAnotherPhone(harness);
     expect(harness.scheduler.promptCount).toBe(1);
   });
 
@@ -62,8 +69,7 @@ describe('the permission prompt', () => {
     const harness = new ReminderHarness();
     harness.repository.loadErrorCode = 'corrupt';
     await harness.launch();
-    await harness.dataStore.getState().replaceAll(buildDataFromAnotherPhone());
-    await harness.waitForIdle();
+    await restoreFromAnotherPhone(harness);
     expect(harness.scheduler.promptCount).toBe(1);
   });
 });

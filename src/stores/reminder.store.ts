@@ -27,11 +27,11 @@ export interface ReminderState {
   needsReminders: boolean;
   /** The reminders that the system holds, nearest first. */
   upcomingReminders: readonly PlannedReminder[];
-  /** Keeps the schedule in step with the data and the clock. Returns the function that stops it. */
+  /** Reconciles on every change of the data or the clock. Returns the unsubscriber. */
   start: () => () => void;
   /** Resolves once the schedule reflects the current data. Never rejects. */
   reconcile: () => Promise<void>;
-  /** Shows the system's prompt, if it has one left, and resolves to the permission. Never rejects. */
+  /** Prompts if the permission is undetermined, and resolves to the permission. Never rejects. */
   requestPermission: () => Promise<ReminderPermission>;
   sendTestReminder: () => Promise<'sent' | 'denied' | 'failed'>;
   /** Removes every pending and delivered notification, after the data is erased. Never rejects. */
@@ -72,9 +72,7 @@ export function createReminderStore(options: ReminderStoreOptions): ReminderStor
   const { dataStore, scheduler, clock, getLocalization } = options;
   const enqueue = createSerialQueue();
   const reconcileSchedule = createReconciler(options);
-  let waitingReconciliation: Promise<void> | null = null;
-  // Read once, from the data as loaded: a restored backup carries another phone's value.
-  let hasAsked: boolean | null = null;
+  let queuedReconciliation: Promise<void> | null = null;
 
   return createStore<ReminderState>()((set, get) => {
     async function refreshPermission(shouldPrompt: boolean): Promise<void> {
@@ -82,7 +80,6 @@ export function createReminderStore(options: ReminderStoreOptions): ReminderStor
       set({ permission: await scheduler.getPermission() });
       if (!shouldPrompt || get().permission !== 'undetermined') return;
       set({ permission: await scheduler.requestPermission() });
-      hasAsked = true;
       // If this write fails, the only cost is one more prompt after a restart.
       await dataStore
         .getState()
@@ -92,14 +89,12 @@ export function createReminderStore(options: ReminderStoreOptions): ReminderStor
 
     async function runReconciliation(): Promise<void> {
       const { loadStatus, subscriptions, settings } = dataStore.getState();
-      if (loadStatus === 'unreadable') hasAsked ??= false;
       // Data that is loading or unreadable looks empty, which would cancel every reminder.
       if (loadStatus !== 'ready') return;
       const needsReminders = subscriptions.some(hasReminders);
-      hasAsked ??= settings.permissionAsked;
       try {
-        await refreshPermission(needsReminders && !hasAsked);
-        // Scheduling goes ahead without permission, so that granting it in the system's settings
+        await refreshPermission(needsReminders && !settings.permissionAsked);
+        // Scheduling also runs without permission, so that granting it in the system's settings
         // is enough, with no return to the app.
         const { upcomingReminders, isComplete } = await reconcileSchedule(subscriptions, {
           localization: getLocalization(),
@@ -115,14 +110,14 @@ export function createReminderStore(options: ReminderStoreOptions): ReminderStor
 
     /** Requests that arrive before a run has started share that run. */
     function reconcile(): Promise<void> {
-      waitingReconciliation ??= enqueue(() => {
-        waitingReconciliation = null;
+      queuedReconciliation ??= enqueue(() => {
+        queuedReconciliation = null;
         return runReconciliation();
       });
-      return waitingReconciliation;
+      return queuedReconciliation;
     }
 
-    /** Runs `task` in turn. The reconciliation that follows repairs or reports a failure. */
+    /** Enqueues `task`. The reconciliation that follows repairs or reports a failure. */
     async function runThenReconcile(task: () => Promise<void>): Promise<void> {
       await enqueue(task).catch(() => undefined);
       await reconcile();
