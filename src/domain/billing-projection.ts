@@ -69,7 +69,7 @@ export function getFollowingBilling(
       ? addBillingCycle(deadline, cycle, anchorDays.deadlineAnchorDay ?? getDayOfMonth(deadline))
       : deadline;
   const followingDate = addBillingCycle(date, cycle, anchorDays.anchorDay);
-  // A day-based cycle leaves the anchor day behind, and a later monthly cycle must not return to it.
+  // A day-based cycle updates the anchor days, so that a later monthly cycle starts from its date.
   const followingAnchorDays = isDayBasedCycle(cycle)
     ? {
         anchorDay: getDayOfMonth(followingDate),

@@ -14,7 +14,7 @@ const withUpcomingPrice = editSubscription(
 );
 
 describe('syncCurrentPrice', () => {
-  it('lets an upcoming price take over on its day', () => {
+  it('applies an upcoming price on its day', () => {
     expect(syncCurrentPrice(withUpcomingPrice, '2027-02-01').priceMinor).toBe(1500);
   });
 

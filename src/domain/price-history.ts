@@ -39,14 +39,14 @@ export function createPriceChange(
   return { id: createId(), priceMinor, currency, cycle, effectiveFrom, recordedAt: now };
 }
 
-/** A backdated `entry` goes after the current one, so that it takes over at once. */
+/** A backdated `entry` goes after the current one, so that it takes effect at once. */
 export function insertPriceChange(
   priceHistory: readonly PriceChange[],
   entry: PriceChange,
   today: IsoDate,
 ): PriceChange[] {
-  const takeoverDate = entry.effectiveFrom > today ? entry.effectiveFrom : today;
-  const index = priceHistory.indexOf(getPriceOn(priceHistory, takeoverDate)) + 1;
+  const activationDate = entry.effectiveFrom > today ? entry.effectiveFrom : today;
+  const index = priceHistory.indexOf(getPriceOn(priceHistory, activationDate)) + 1;
   return [...priceHistory.slice(0, index), entry, ...priceHistory.slice(index)];
 }
 

@@ -10,7 +10,7 @@ const FIRST_PRICE = buildPriceChange(1000, '2025-03-01');
 const listEntries = (...history: PriceChange[]) => listPriceEntries(history, TODAY);
 
 describe('listPriceEntries', () => {
-  it('tells past, current and upcoming entries apart', () => {
+  it('distinguishes past, current and upcoming entries', () => {
     const entries = listEntries(
       FIRST_PRICE,
       buildPriceChange(1200, TODAY),

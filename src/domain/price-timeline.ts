@@ -26,7 +26,7 @@ export interface PricePoint {
 /** A smaller change would read as 0%. */
 const MIN_TREND_RATIO = 0.005;
 
-/** In the order in which the entries take over, which a backdated entry makes differ from date order. */
+/** In `priceHistory` order, which differs from date order after a backdated entry. */
 export function listPriceEntries(
   priceHistory: readonly PriceChange[],
   today: IsoDate,

@@ -1,6 +1,6 @@
 import { isRecurringCycle } from './billing-cycle';
 import { getFirstBilling, getFollowingBilling, type Billing } from './billing-projection';
-import { getDayOfMonth, isIsoDate, type IsoDate } from './iso-date';
+import { getDayOfMonth, isIsoDate, type IsoDate, type IsoInstant } from './iso-date';
 import { getNextBillingDate, isOverdue } from './key-date';
 import type { ChangeContext, Subscription } from './subscription';
 import { getUpdateInstant } from './update-instant';
@@ -23,7 +23,7 @@ export function getPrimaryAction(subscription: Subscription, today: IsoDate): Pr
 }
 
 /** Records a payment for each billing, from the stored one on, for as long as `isPaid` holds. */
-function payBillings(
+function renewBillings(
   subscription: Subscription,
   isPaid: (billing: Billing, billingIndex: number) => boolean,
   { today, now }: TransitionContext,
@@ -54,7 +54,7 @@ function payBillings(
 
 /** Adds exactly one cycle to the stored date, early or late. */
 export function markRenewed(subscription: Subscription, context: TransitionContext): Subscription {
-  return payBillings(subscription, (_, billingIndex) => billingIndex === 0, context);
+  return renewBillings(subscription, (_, billingIndex) => billingIndex === 0, context);
 }
 
 /** Renews every billing up to and including `billingDate`, so a repeated call changes nothing. */
@@ -63,7 +63,7 @@ export function renewThrough(
   billingDate: IsoDate,
   context: TransitionContext,
 ): Subscription {
-  return payBillings(subscription, ({ date }) => date <= billingDate, context);
+  return renewBillings(subscription, ({ date }) => date <= billingDate, context);
 }
 
 /** Renews until the next renewal is today or later. */
@@ -71,7 +71,7 @@ export function catchUpRenewals(
   subscription: Subscription,
   context: TransitionContext,
 ): Subscription {
-  return payBillings(subscription, ({ date }) => date < context.today, context);
+  return renewBillings(subscription, ({ date }) => date < context.today, context);
 }
 
 /** The date that catching up reaches, or null unless the record is several cycles behind. */
@@ -81,7 +81,11 @@ export function getCatchUpDate(subscription: Subscription, today: IsoDate): IsoD
   return missedCount > 1 ? caughtUp.nextRenewal : null;
 }
 
-function activateFrom(subscription: Subscription, date: IsoDate, now: string): Subscription {
+function activateSubscription(
+  subscription: Subscription,
+  date: IsoDate,
+  now: IsoInstant,
+): Subscription {
   return {
     ...subscription,
     status: 'active',
@@ -95,7 +99,7 @@ function activateFrom(subscription: Subscription, date: IsoDate, now: string): S
 
 export function convertTrial(subscription: Subscription, { now }: TransitionContext): Subscription {
   if (subscription.status !== 'trial') return subscription;
-  return activateFrom(subscription, getNextBillingDate(subscription), now);
+  return activateSubscription(subscription, getNextBillingDate(subscription), now);
 }
 
 export function cancelSubscription(
@@ -118,7 +122,7 @@ export function reactivateSubscription(
   { today, now }: TransitionContext,
 ): Subscription {
   if (subscription.status !== 'canceled' || nextRenewal < today) return subscription;
-  const reactivated = activateFrom(subscription, nextRenewal, now);
+  const reactivated = activateSubscription(subscription, nextRenewal, now);
   const hasPastDeadline = reactivated.cancelDeadline !== null && reactivated.cancelDeadline < today;
   return hasPastDeadline
     ? { ...reactivated, cancelDeadline: null, deadlineAnchorDay: null }

@@ -32,7 +32,7 @@ export interface Subscription extends PriceTerms {
   id: string;
   name: string;
   categoryId: string | null;
-  /** Identifier in the service catalog, which supplies the glyph and colour. */
+  /** Identifier in the service catalog, which supplies the glyph and color. */
   serviceId: string | null;
   status: SubscriptionStatus;
   /** Null only while `trialEnd` is non-null. */

@@ -21,7 +21,7 @@ export function createAppContext(services: Services): AppContextValue {
   return { services, dataStore, reminderStore };
 }
 
-/** Loads the data and keeps the date and the reminders current. Returns the function that stops. */
+/** Loads the data and keeps the date and the reminders current. Returns the unsubscriber. */
 export function startApp({ services, dataStore, reminderStore }: AppContextValue): () => void {
   const stopClock = services.clock.subscribe(dataStore.getState().refreshClock);
   const stopReminders = reminderStore.getState().start();

@@ -57,7 +57,7 @@ function readClock(clock: Clock): ClockReading {
   return { now, timeZone, today: getZonedDate(now, timeZone) };
 }
 
-/** Lets upcoming prices take over. Returns the same array when none does. */
+/** Applies the prices in effect on `today`. Returns the same array when none changes. */
 function syncPrices(
   subscriptions: readonly Subscription[],
   today: IsoDate,

@@ -21,7 +21,7 @@ import type { UserData } from '@/domain/user-data';
 import { TODAY } from './subscription-builder';
 
 /** Text that has a meaning in SQL, JSON, CSV, a spreadsheet, i18next or JavaScript. */
-const HOSTILE_FRAGMENTS = [
+const SYNTAX_FRAGMENTS = [
   ...["'); DROP TABLE x;--", "O'Neil", '?', '50%', '"', '\\', ',', ';', '\t', '\n', '\r\n'],
   ...['=1+1', '+1', '-1', '@a', '{{name}}', '$t(x)', '$&', 'AT&T', '<b>', '__proto__', 'null'],
   ...['007', '1e3', '👨‍👩‍👧', 'e\u0301', 'Ёж', '日本語', '\u202eabc', '\u2028', 'a\ufeff'],
@@ -29,7 +29,7 @@ const HOSTILE_FRAGMENTS = [
 
 function createTextArbitrary(maxLength: number): fc.Arbitrary<string> {
   const unit = fc.oneof(
-    fc.constantFrom(...HOSTILE_FRAGMENTS),
+    fc.constantFrom(...SYNTAX_FRAGMENTS),
     fc.string({ unit: 'grapheme', maxLength: 4 }),
   );
   return fc
@@ -41,40 +41,44 @@ function createNameArbitrary(maxLength: number): fc.Arbitrary<string> {
   return createTextArbitrary(maxLength).map((text) => text.trim() || 'Name');
 }
 
-const createRange = (min: number, max: number) => fc.integer({ min, max });
+const createIntegerArbitrary = (min: number, max: number) => fc.integer({ min, max });
 const currencyArbitrary = fc.constantFrom(...CURRENCY_CODES);
-const dateArbitrary = createRange(-1500, 1500).map((dayCount) => addDays(TODAY, dayCount));
+const dateArbitrary = createIntegerArbitrary(-1500, 1500).map((dayCount) =>
+  addDays(TODAY, dayCount),
+);
 const instantArbitrary = fc
   .date({ min: new Date('2020-01-01'), max: new Date(TODAY), noInvalidDate: true })
   .map((date) => date.toISOString());
 const timeArbitrary = instantArbitrary.map((instant) => instant.slice(11, 16));
 const offsetsArbitrary = fc
-  .uniqueArray(createRange(0, LIMITS.reminderOffset), { maxLength: LIMITS.reminderOffsetCount })
+  .uniqueArray(createIntegerArbitrary(0, LIMITS.reminderOffset), {
+    maxLength: LIMITS.reminderOffsetCount,
+  })
   .map(sortOffsets);
 
 /** `fc.record` otherwise also generates objects without a prototype. */
-function createRecord<Value>(model: { [Key in keyof Value]: fc.Arbitrary<Value[Key]> }) {
+function createRecordArbitrary<Value>(model: { [Key in keyof Value]: fc.Arbitrary<Value[Key]> }) {
   return fc.record(model, { noNullPrototype: true }) as fc.Arbitrary<Value>;
 }
 
 const cycleArbitrary: fc.Arbitrary<BillingCycle> = fc.oneof(
-  createRecord({
+  createRecordArbitrary({
     kind: fc.constantFrom('weekly', 'monthly', 'quarterly', 'semiannual', 'yearly', 'oneTime'),
   }),
-  createRecord({
+  createRecordArbitrary({
     kind: fc.constant('customDays'),
-    dayCount: createRange(1, LIMITS.customDayCount),
+    dayCount: createIntegerArbitrary(1, LIMITS.customDayCount),
   }),
-  createRecord({
+  createRecordArbitrary({
     kind: fc.constant('customMonths'),
-    monthCount: createRange(1, LIMITS.customMonthCount),
+    monthCount: createIntegerArbitrary(1, LIMITS.customMonthCount),
   }),
 );
 
 const priceChangeArbitrary = currencyArbitrary.chain((currency) =>
-  createRecord<PriceChange>({
+  createRecordArbitrary<PriceChange>({
     id: fc.uuid(),
-    priceMinor: createRange(0, getMaxPriceMinor(currency)),
+    priceMinor: createIntegerArbitrary(0, getMaxPriceMinor(currency)),
     currency: fc.constant(currency),
     cycle: cycleArbitrary,
     effectiveFrom: dateArbitrary,
@@ -84,7 +88,7 @@ const priceChangeArbitrary = currencyArbitrary.chain((currency) =>
 
 const renewalDatesArbitrary = dateArbitrary.map((nextRenewal) => ({ nextRenewal, trialEnd: null }));
 const trialDatesArbitrary = fc
-  .tuple(dateArbitrary, fc.option(createRange(0, 60), { freq: 2 }))
+  .tuple(dateArbitrary, fc.option(createIntegerArbitrary(0, 60), { freq: 2 }))
   .map(([trialEnd, dayCount]) => ({
     trialEnd,
     nextRenewal: dayCount === null ? null : addDays(trialEnd, dayCount),
@@ -103,27 +107,30 @@ const statusFieldsArbitrary = fc
 const NO_DEADLINE = { cancelDeadline: null, deadlineAnchorDay: null, noticePeriod: null };
 const deadlineFieldsArbitrary = fc.oneof(
   fc.constant({}),
-  createRecord({ cancelDeadline: dateArbitrary, deadlineAnchorDay: createRange(1, 31) }),
-  createRecord({
-    noticePeriod: createRecord({
+  createRecordArbitrary({
+    cancelDeadline: dateArbitrary,
+    deadlineAnchorDay: createIntegerArbitrary(1, 31),
+  }),
+  createRecordArbitrary({
+    noticePeriod: createRecordArbitrary({
       unit: fc.constantFrom('days', 'months'),
-      count: createRange(1, LIMITS.noticeMonthCount),
+      count: createIntegerArbitrary(1, LIMITS.noticeMonthCount),
     }),
   }),
 );
 
-const independentFieldsArbitrary = createRecord({
+const independentFieldsArbitrary = createRecordArbitrary({
   id: fc.uuid(),
   name: createNameArbitrary(LIMITS.nameLength),
   serviceId: fc.constantFrom(null, 'netflix'),
-  anchorDay: createRange(1, 31),
+  anchorDay: createIntegerArbitrary(1, 31),
   reminderOffsets: offsetsArbitrary,
   reminderTime: timeArbitrary,
   notes: createTextArbitrary(LIMITS.longTextLength),
   cancelMethod: createTextArbitrary(LIMITS.longTextLength),
   cancelInfo: createTextArbitrary(LIMITS.longTextLength),
   paymentMethod: createTextArbitrary(LIMITS.paymentMethodLength).map((text) => text.trim()),
-  shareCount: createRange(1, LIMITS.shareCount),
+  shareCount: createIntegerArbitrary(1, LIMITS.shareCount),
   createdAt: instantArbitrary,
   updatedAt: instantArbitrary,
   priceHistory: fc.uniqueArray(priceChangeArbitrary, {
@@ -132,9 +139,9 @@ const independentFieldsArbitrary = createRecord({
     selector: ({ id }) => id,
   }),
   payments: fc.array(
-    createRecord({
+    createRecordArbitrary({
       billingDate: dateArbitrary,
-      amountMinor: createRange(0, 999_999),
+      amountMinor: createIntegerArbitrary(0, 999_999),
       currency: currencyArbitrary,
     }),
     { maxLength: 3 },
@@ -158,7 +165,7 @@ export const subscriptionArbitrary: fc.Arbitrary<Subscription> = fc
     return syncCurrentPrice(subscription, TODAY);
   });
 
-const customCategoryArbitrary = createRecord<Category>({
+const customCategoryArbitrary = createRecordArbitrary<Category>({
   id: fc.uuid(),
   name: createNameArbitrary(MAX_CATEGORY_NAME_LENGTH),
   color: fc.constantFrom(...CATEGORY_COLORS),
@@ -177,7 +184,7 @@ const categoriesArbitrary = fc
   )
   .map((groups) => groups.flat());
 
-const settingsArbitrary = createRecord<Settings>({
+const settingsArbitrary = createRecordArbitrary<Settings>({
   defaultOffsets: offsetsArbitrary,
   defaultTime: timeArbitrary,
   defaultCurrency: currencyArbitrary,
@@ -186,7 +193,7 @@ const settingsArbitrary = createRecord<Settings>({
   hideNotificationDetails: fc.boolean(),
   appearance: fc.constantFrom(...APPEARANCES),
   language: fc.constantFrom(...LANGUAGES, 'system'),
-  monthlyBudgets: fc.dictionary(currencyArbitrary, createRange(1, 999_999), {
+  monthlyBudgets: fc.dictionary(currencyArbitrary, createIntegerArbitrary(1, 999_999), {
     maxKeys: 3,
     noNullPrototype: true,
   }),

@@ -9,10 +9,10 @@ import { ReminderHarness } from './reminder-harness';
 const monthly = buildSubscription();
 /** Its only reminder is due at 09:00 on 12 January, which is 08:00 UTC in Berlin. */
 const trial = buildSubscription({ trialEnd: '2027-01-13', reminderOffsets: [1] });
-const LONG_AFTER = '2027-02-01T00:00:00Z';
+const AFTER_TRIAL_END = '2027-02-01T00:00:00Z';
 
 describe('after a change', () => {
-  it('gives a lone trial exactly one notification', async () => {
+  it('gives a single trial exactly one notification', async () => {
     const harness = await new ReminderHarness([], 'android').launch();
     await harness.saveSubscriptions(trial);
     expect(harness.scheduler.pending).toMatchObject([{ fireAt: new Date('2027-01-12T08:00:00Z') }]);
@@ -81,7 +81,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     const harness = await new ReminderHarness([trial], platform).launch();
     harness.scheduler.simulateForceStop();
     await harness.launch();
-    expect(harness.advanceTo(LONG_AFTER)).toHaveLength(1);
+    expect(harness.advanceTo(AFTER_TRIAL_END)).toHaveLength(1);
   });
 
   it('delivers once the permission is granted, without a return to the app', async () => {
@@ -89,7 +89,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     harness.scheduler.promptAnswer = 'denied';
     await harness.launch();
     harness.scheduler.setPermission('granted');
-    expect(harness.advanceTo(LONG_AFTER)).toHaveLength(1);
+    expect(harness.advanceTo(AFTER_TRIAL_END)).toHaveLength(1);
   });
 });
 
@@ -103,7 +103,7 @@ describe('a reminder that is due but undelivered', () => {
 
   it('survives for 24 hours', async () => {
     const harness = await delayDelivery('2027-01-13T08:00:00Z');
-    expect(harness.advanceTo(LONG_AFTER)).toHaveLength(1);
+    expect(harness.advanceTo(AFTER_TRIAL_END)).toHaveLength(1);
   });
 
   it('is canceled after 24 hours', async () => {
@@ -183,12 +183,12 @@ describe('when the zone or the clock changes', () => {
 describe('a delivered notification', () => {
   async function deliverReminder(): Promise<ReminderHarness> {
     const harness = await new ReminderHarness([trial]).launch();
-    harness.advanceTo(LONG_AFTER);
+    harness.advanceTo(AFTER_TRIAL_END);
     await harness.enterForeground();
     return harness;
   }
 
-  it('stays while its record is live', async () => {
+  it('stays while its record is not canceled', async () => {
     expect((await deliverReminder()).scheduler.delivered).toHaveLength(1);
   });
 
@@ -207,6 +207,7 @@ describe('a delivered notification', () => {
   it('is dismissed on opening the app if it is the refresh notice', async () => {
     const harness = await new ReminderHarness([monthly]).launch();
     harness.advanceTo('2028-01-10T00:00:00Z');
+    expect(harness.scheduler.delivered.map(({ id }) => id)).toContain(REFRESH_NOTICE_ID);
     await harness.enterForeground();
     expect(harness.scheduler.delivered.map(({ id }) => id)).not.toContain(REFRESH_NOTICE_ID);
   });
@@ -225,11 +226,11 @@ describe('the scheduled_reminders table', () => {
     ]);
   });
 
-  it('costs no reminder when it cannot be written', async () => {
+  it('drops no reminder when it cannot be written', async () => {
     const harness = new ReminderHarness([trial]);
     harness.repository.writeErrorCode = 'full';
     await harness.launch();
-    expect(harness.advanceTo(LONG_AFTER)).toHaveLength(1);
+    expect(harness.advanceTo(AFTER_TRIAL_END)).toHaveLength(1);
   });
 
   it('does not hide a reminder that the system has lost', async () => {

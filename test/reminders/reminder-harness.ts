@@ -59,7 +59,7 @@ export class ReminderHarness {
     await this.waitForIdle();
   }
 
-  /** Lets the work that the store started by itself finish, without asking for any. */
+  /** Waits for the reconciliation that the store has queued, without requesting one. */
   waitForIdle(): Promise<void> {
     return new Promise((resolve) => setTimeout(resolve));
   }

@@ -11,7 +11,7 @@ export interface ExpectedReminder {
   wallTime: number;
 }
 
-export const DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 const MONTH_COUNTS = { monthly: 1, quarterly: 3, semiannual: 6, yearly: 12 };
 const eventFormat = new Intl.DateTimeFormat('en-GB', {
@@ -31,9 +31,9 @@ function getOccurrence(first: number, cycle: BillingCycle, index: number): numbe
     case 'oneTime':
       return index === 0 ? first : Infinity;
     case 'weekly':
-      return first + index * 7 * DAY;
+      return first + index * 7 * MILLISECONDS_PER_DAY;
     case 'customDays':
-      return first + index * cycle.dayCount * DAY;
+      return first + index * cycle.dayCount * MILLISECONDS_PER_DAY;
     case 'customMonths':
       return shiftMonths(first, index * cycle.monthCount);
     default:
@@ -55,14 +55,14 @@ function listOccurrences(firstDate: string | null, cycle: BillingCycle, end: num
 export function listExpectedReminders(subscription: Subscription, end: number): ExpectedReminder[] {
   const { name, trialEnd, nextRenewal, cancelDeadline, noticePeriod, priceMinor } = subscription;
   const cycle: BillingCycle = trialEnd ? { kind: 'oneTime' } : subscription.cycle;
-  const events = listOccurrences(trialEnd ?? nextRenewal, cycle, end + 200 * DAY);
+  const events = listOccurrences(trialEnd ?? nextRenewal, cycle, end + 200 * MILLISECONDS_PER_DAY);
   const deadlines = noticePeriod
     ? events.map((event) =>
         noticePeriod.unit === 'days'
-          ? event - noticePeriod.count * DAY
+          ? event - noticePeriod.count * MILLISECONDS_PER_DAY
           : shiftMonths(event, -noticePeriod.count),
       )
-    : listOccurrences(cancelDeadline, cycle, end + 200 * DAY);
+    : listOccurrences(cancelDeadline, cycle, end + 200 * MILLISECONDS_PER_DAY);
   const timeOfDay = Date.parse(`1970-01-01T${subscription.reminderTime}:00Z`);
   const amount = priceMinor === 0 ? '' : ` — ${(priceMinor / 100).toFixed(2)} EUR`;
   const verb = trialEnd ? 'trial ends' : cycle.kind === 'oneTime' ? 'expires' : 'renews';
@@ -71,7 +71,7 @@ export function listExpectedReminders(subscription: Subscription, end: number): 
     subscriptionId: subscription.id,
     title: sentence + amount,
     eventText: eventFormat.format(event),
-    wallTime: event - offset * DAY + timeOfDay,
+    wallTime: event - offset * MILLISECONDS_PER_DAY + timeOfDay,
   });
   return [
     ...events.flatMap((event) =>

@@ -2,12 +2,17 @@ import { groupBy } from '@/domain/group-by';
 import { REFRESH_NOTICE_ID } from '@/services/reminders/notification-content';
 import type { ReminderNotification } from '@/services/reminders/reminder-scheduler';
 
-import { DAY, getWallTime, listExpectedReminders, type ExpectedReminder } from './reminder-oracle';
-import { simulateYear, type UsagePattern, type Visit } from './year-simulation';
+import {
+  MILLISECONDS_PER_DAY,
+  getWallTime,
+  listExpectedReminders,
+  type ExpectedReminder,
+} from './reminder-oracle';
+import { simulateYear, type UsagePattern, type UsagePeriod } from './year-simulation';
 
 interface Delivery {
   notification: ReminderNotification;
-  visit: Visit;
+  period: UsagePeriod;
   wallTime: number;
   expected: ExpectedReminder | undefined;
 }
@@ -20,41 +25,41 @@ const CASES = PATTERNS.flatMap((pattern) => [
 ]);
 
 describe.each(CASES)('a year on %s with the app opened %s', (platform, pattern) => {
-  let visits: Visit[];
+  let periods: UsagePeriod[];
   let deliveries: Delivery[];
   let dropped: ExpectedReminder[];
 
-  const findVisitBefore = ({ wallTime }: ExpectedReminder) =>
-    visits.findLast((visit) => visit.wallTime < wallTime);
+  const findPeriodBefore = ({ wallTime }: ExpectedReminder) =>
+    periods.findLast((period) => period.wallTime < wallTime);
 
   beforeAll(async () => {
     const { subscriptions, endWallTime, ...result } = await simulateYear(platform, pattern, SEED);
-    visits = result.visits;
+    periods = result.periods;
     const expectedReminders = subscriptions.flatMap((item) =>
       listExpectedReminders(item, endWallTime),
     );
     const expectedByTitle = groupBy(expectedReminders, ({ title }) => title);
 
-    deliveries = visits.flatMap((visit) =>
-      visit.deliveries
+    deliveries = periods.flatMap((period) =>
+      period.deliveries
         .filter(({ id }) => id !== REFRESH_NOTICE_ID)
         .map((notification) => {
-          const wallTime = getWallTime(notification.fireAt, visit.timeZone);
+          const wallTime = getWallTime(notification.fireAt, period.timeZone);
           const expected = expectedByTitle
             .get(notification.title)
             ?.find(
               (item) =>
                 notification.body.includes(` ${item.eventText}`) &&
-                Math.abs(item.wallTime - wallTime) < DAY,
+                Math.abs(item.wallTime - wallTime) < MILLISECONDS_PER_DAY,
             );
-          return { notification, visit, wallTime, expected };
+          return { notification, period, wallTime, expected };
         }),
     );
     const received = new Set(deliveries.map(({ expected }) => expected));
     dropped = expectedReminders.filter((reminder) => {
-      const visit = findVisitBefore(reminder);
-      const isDue = visit && reminder.wallTime <= endWallTime;
-      return isDue && !visit.removedIds.has(reminder.subscriptionId) && !received.has(reminder);
+      const period = findPeriodBefore(reminder);
+      const isDue = period && reminder.wallTime <= endWallTime;
+      return isDue && !period.removedIds.has(reminder.subscriptionId) && !received.has(reminder);
     });
   });
 
@@ -72,16 +77,16 @@ describe.each(CASES)('a year on %s with the app opened %s', (platform, pattern) 
   });
 
   it('delivers nothing for a canceled or deleted record', () => {
-    const obsolete = deliveries.filter(({ notification, visit }) =>
-      visit.removedIds.has(notification.data.subscriptionId ?? ''),
+    const obsolete = deliveries.filter(({ notification, period }) =>
+      period.removedIds.has(notification.data.subscriptionId ?? ''),
     );
     expect(obsolete.map(({ notification }) => notification)).toEqual([]);
   });
 
   it('delivers at the chosen local time unless that time was skipped', () => {
-    const mistimed = deliveries.filter(({ expected, visit, wallTime }) => {
+    const mistimed = deliveries.filter(({ expected, period, wallTime }) => {
       if (!expected || wallTime === expected.wallTime) return false;
-      const isSkippedByTravel = expected.wallTime <= visit.wallTime;
+      const isSkippedByTravel = expected.wallTime <= period.wallTime;
       const isMovedByGap = new Date(wallTime).toISOString().includes('T03:30');
       return !isSkippedByTravel && !isMovedByGap;
     });
@@ -91,10 +96,10 @@ describe.each(CASES)('a year on %s with the app opened %s', (platform, pattern) 
   if (pattern === 'every six weeks') {
     it('drops no reminder without a refresh notice before it', () => {
       const unannounced = dropped.filter((reminder) => {
-        const visit = findVisitBefore(reminder);
-        return !visit?.deliveries.some(
+        const period = findPeriodBefore(reminder);
+        return !period?.deliveries.some(
           ({ id, fireAt }) =>
-            id === REFRESH_NOTICE_ID && getWallTime(fireAt, visit.timeZone) <= reminder.wallTime,
+            id === REFRESH_NOTICE_ID && getWallTime(fireAt, period.timeZone) <= reminder.wallTime,
         );
       });
       expect(unannounced).toEqual([]);

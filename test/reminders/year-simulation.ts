@@ -9,26 +9,26 @@ import type { FakePlatform } from '@dev/stand-ins/fake-scheduler';
 import { buildSubscription, TODAY } from '@test/builders/subscription-builder';
 
 import { ReminderHarness } from './reminder-harness';
-import { DAY, getWallTime } from './reminder-oracle';
+import { getWallTime, MILLISECONDS_PER_DAY } from './reminder-oracle';
 
 export type UsagePattern = 'daily' | 'every six weeks' | 'when asked';
 
-/** From one opening of the app to the next. */
-export interface Visit {
+/** From one start or foreground entry of the app to the next. */
+export interface UsagePeriod {
   timeZone: string;
   wallTime: number;
-  /** The records that are canceled or deleted by the end of the opening. */
+  /** The records that are canceled or deleted when the app leaves the foreground. */
   removedIds: ReadonlySet<string>;
   deliveries: ReminderNotification[];
 }
 
 export interface SimulationResult {
   subscriptions: Subscription[];
-  visits: Visit[];
+  periods: UsagePeriod[];
   endWallTime: number;
 }
 
-const HOUR = 3_600_000;
+const MILLISECONDS_PER_HOUR = 3_600_000;
 const RECORD_COUNT = 45;
 const CYCLES: BillingCycle[] = [
   { kind: 'weekly' },
@@ -44,7 +44,7 @@ const CYCLES: BillingCycle[] = [
 ];
 
 function getDateFromToday(dayCount: number): string {
-  return new Date(Date.parse(TODAY) + dayCount * DAY).toISOString().slice(0, 10);
+  return new Date(Date.parse(TODAY) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
 function generateSubscriptions(seed: number): Subscription[] {
@@ -78,7 +78,7 @@ function getTimeZone(dayIndex: number): string {
   return dayIndex < 230 ? 'America/New_York' : 'Pacific/Auckland';
 }
 
-/** Cancels or deletes one more record for every 60 days, and catches up the rest now and then. */
+/** Cancels or deletes one more record for every 60 days, and catches up others every ninth day. */
 async function editRecords(harness: ReminderHarness, removedIds: Set<string>, dayIndex: number) {
   const { commit, subscriptions } = harness.dataStore.getState();
   const target = subscriptions.find(({ id }) => !removedIds.has(id));
@@ -107,24 +107,25 @@ export async function simulateYear(
   const { clock, scheduler } = harness;
   const hourCounts = fc.sample(fc.nat(20), { seed, numRuns: 400, unbiased: true });
   const start = clock.getNow().getTime();
-  const end = start + 365 * DAY;
+  const end = start + 365 * MILLISECONDS_PER_DAY;
   const removedIds = new Set<string>();
-  const visits: Visit[] = [];
+  const periods: UsagePeriod[] = [];
 
-  function getNextOpening(): number {
-    const delay = (hourCounts[visits.length] ?? 0) * HOUR + 7 * 60_000;
-    if (pattern === 'daily') return start + visits.length * DAY + delay;
-    if (pattern === 'every six weeks') return start + visits.length * 42 * DAY + delay;
+  function getNextPeriodStart(): number {
+    const delay = (hourCounts[periods.length] ?? 0) * MILLISECONDS_PER_HOUR + 7 * 60_000;
+    if (pattern === 'daily') return start + periods.length * MILLISECONDS_PER_DAY + delay;
+    if (pattern === 'every six weeks')
+      return start + periods.length * 42 * MILLISECONDS_PER_DAY + delay;
     const notice = scheduler.pending.find(({ id }) => id === REFRESH_NOTICE_ID);
     return notice ? notice.fireAt.getTime() + delay : end;
   }
 
   while (clock.getNow().getTime() < end) {
-    const dayIndex = Math.floor((clock.getNow().getTime() - start) / DAY);
+    const dayIndex = Math.floor((clock.getNow().getTime() - start) / MILLISECONDS_PER_DAY);
     const timeZone = getTimeZone(dayIndex);
     clock.setTimeZone(timeZone);
-    if (visits.length % 2 === 0) await scheduler.dismissAll();
-    if (visits.length % 3 === 0) {
+    if (periods.length % 2 === 0) await scheduler.dismissAll();
+    if (periods.length % 3 === 0) {
       scheduler.simulateForceStop();
       await harness.launch();
     } else {
@@ -133,9 +134,14 @@ export async function simulateYear(
     await editRecords(harness, removedIds, dayIndex);
 
     const wallTime = getWallTime(clock.getNow(), timeZone);
-    const visit: Visit = { timeZone, wallTime, removedIds: new Set(removedIds), deliveries: [] };
-    visits.push(visit);
-    visit.deliveries = scheduler.advanceTo(new Date(Math.min(getNextOpening(), end)));
+    const period: UsagePeriod = {
+      timeZone,
+      wallTime,
+      removedIds: new Set(removedIds),
+      deliveries: [],
+    };
+    periods.push(period);
+    period.deliveries = scheduler.advanceTo(new Date(Math.min(getNextPeriodStart(), end)));
   }
-  return { subscriptions, visits, endWallTime: getWallTime(new Date(end), clock.getTimeZone()) };
+  return { subscriptions, periods, endWallTime: getWallTime(new Date(end), clock.getTimeZone()) };
 }

@@ -8,15 +8,11 @@ import type { SqlConnection, SqlDatabase, SqlValue } from '@/services/storage/sq
 
 /** A real SQLite file in a temporary directory, behind expo-sqlite's method names. */
 export class NodeDatabase implements SqlDatabase {
-  readonly path: string;
   /** Runs before each statement. It may count statements, or throw to inject a failure. */
   onStatement: (source: string) => void = () => undefined;
   private readonly directory = mkdtempSync(join(tmpdir(), 'foredue-'));
+  readonly path = join(this.directory, 'foredue.db');
   private driver: Database | null = null;
-
-  constructor(path?: string) {
-    this.path = path ?? join(this.directory, 'foredue.db');
-  }
 
   /** Closes the earlier connection first, as a restart of the app does. */
   async open(): Promise<SqlConnection> {

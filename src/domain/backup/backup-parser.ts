@@ -73,13 +73,13 @@ async function parseRecords<Entity extends { id: string }>(
   const entitiesById = new Map<string, Entity>();
   for (const [index, record] of records.entries()) {
     if (index % RECORDS_PER_PROGRESS_REPORT === 0) await reportProgress?.(index / records.length);
-    const failAt = (fieldPath: string): BackupResult<never> =>
+    const createFieldFailure = (fieldPath: string): BackupResult<never> =>
       createFailure({ code: 'invalid', record: locateRecord(kind, record, index), fieldPath });
 
     const { success, data: entity, error } = schema.safeParse(record);
-    if (!success) return failAt(getFieldPath(error));
+    if (!success) return createFieldFailure(getFieldPath(error));
     const conflictingField = entitiesById.has(entity.id) ? 'id' : findConflictingField(entity);
-    if (conflictingField) return failAt(conflictingField);
+    if (conflictingField) return createFieldFailure(conflictingField);
     entitiesById.set(entity.id, entity);
   }
   return { success: true, value: [...entitiesById.values()] };

@@ -62,7 +62,7 @@ describe('merging', () => {
     expect((await mergeData(backedUp, stored)).subscriptions).toMatchObject([{ categoryId }]);
   });
 
-  it('brings back only the deleted built-in categories that a record uses', async () => {
+  it('restores only the deleted built-in categories that a record uses', async () => {
     const subscriptions = [buildSubscription({ categoryId: 'vpn' })];
     const merged = await mergeData({ subscriptions }, { categories: [] });
     expect(merged.categories).toMatchObject([{ id: 'vpn' }]);

@@ -10,7 +10,7 @@ import type { UserData } from '@/domain/user-data';
 
 interface CsvExportOptions {
   getCategoryName: (category: Category) => string;
-  /** The phone's. Where it is a comma, Excel expects decimal commas and semicolons. */
+  /** From the device locale. With a comma, Excel expects decimal commas and semicolons. */
   decimalSeparator: string;
   timeZone: string;
 }

@@ -54,7 +54,7 @@ describe('createSaveChanges', () => {
     expect(saved).toMatchObject({ notes: 'Edited', nextRenewal: '2027-02-16' });
   });
 
-  it('keeps a price that took over while the form was open', () => {
+  it('keeps a price that took effect while the form was open', () => {
     const latest = editSubscription(ORIGINAL, { priceMinor: 1299 });
     expect(saveEdit({ notes: 'Edited' }, [latest])?.priceHistory).toEqual(latest.priceHistory);
   });
@@ -64,7 +64,7 @@ describe('createSaveChanges', () => {
     expect(saveEdit({ nextRenewal: '2027-03-01' }, [latest])?.nextRenewal).toBe('2027-03-01');
   });
 
-  it('does not bring back a deleted record', () => {
+  it('does not recreate a deleted record', () => {
     expect(saveEdit({}, [])).toBeUndefined();
   });
 });

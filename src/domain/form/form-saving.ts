@@ -10,7 +10,7 @@ import type { DataChanges, UserData } from '../user-data';
 import type { FormSubmission } from './form-schema';
 
 /**
- * While the form is open, a notification can renew the record and an upcoming price can take over.
+ * While the form is open, a notification can renew the record and an upcoming price can take effect.
  * Such values come from `latest` unless the user edited them.
  */
 function rebaseInput(

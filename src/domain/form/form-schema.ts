@@ -19,7 +19,7 @@ export interface FormSubmission {
   priceEffectiveFrom: IsoDate | null;
 }
 
-/** Stands in for an unreadable count, so that `subscriptionInputSchema` reports its range. */
+/** Replaces an unreadable count, so that `subscriptionInputSchema` reports its range. */
 const INVALID_COUNT = 0;
 
 const FIELD_NAMES_BY_INPUT_KEY: Record<string, FormFieldName> = {

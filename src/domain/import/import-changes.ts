@@ -22,7 +22,7 @@ interface ImportChangeOptions {
   timeZone: string;
 }
 
-/** A canceled record never renews, so its date is not worth a question. */
+/** A canceled record never renews, so the preview does not ask for its date. */
 export function isDateMissing({
   nextRenewal,
   trialEnd,

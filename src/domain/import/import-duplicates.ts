@@ -15,7 +15,7 @@ function getNameKey(name: string): string {
 
 /**
  * Likely duplicates, by row number. A stored record matches by name alone, since its price and date
- * move on. Within one file a repeated name is usually a second plan, so the terms must match too.
+ * change. Within one file a repeated name is usually a second plan, so the terms must match too.
  */
 export function findDuplicates(
   records: readonly ImportedSubscription[],

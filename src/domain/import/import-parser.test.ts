@@ -201,7 +201,7 @@ describe('columns', () => {
     });
   });
 
-  it('can be assigned by hand', () => {
+  it('can be assigned manually', () => {
     const result = parseLines(lines, { columnRoles: { 0: 'name', 1: 'price', 2: 'currency' } });
     expect(result.subscriptions).toMatchObject([{ priceMinor: 1050 }, { priceMinor: 200 }]);
   });
@@ -215,7 +215,7 @@ describe('columns', () => {
     },
   );
 
-  it('are told apart by their values when a header has two meanings', () => {
+  it('are distinguished by their values when a header has two meanings', () => {
     const { columns } = parseLines(['Name,Price,Renewal,Billing', 'Gym,10,yearly,2027-02-01']);
     expect(columns.map(({ role }) => role)).toEqual(['name', 'price', 'cycle', 'nextRenewal']);
   });

@@ -56,8 +56,17 @@ describe('planImport', () => {
   });
 });
 
-it('predicts a date one cycle ahead, except for a trial', () => {
-  const { subscriptions } = parseLines([HEADER, UNDATED_ROW, `${UNDATED_ROW}trial`]);
-  const dates = subscriptions.map((record) => getDateAfterOneCycle(record, TODAY));
-  expect(dates).toEqual(['2028-01-11', null]);
+describe('getDateAfterOneCycle', () => {
+  function predictDates(line: string) {
+    const { subscriptions } = parseLines([HEADER, line]);
+    return subscriptions.map((record) => getDateAfterOneCycle(record, TODAY));
+  }
+
+  it('adds one cycle to today', () => {
+    expect(predictDates(UNDATED_ROW)).toEqual(['2028-01-11']);
+  });
+
+  it('is null for a trial', () => {
+    expect(predictDates(`${UNDATED_ROW}trial`)).toEqual([null]);
+  });
 });

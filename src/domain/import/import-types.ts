@@ -85,7 +85,7 @@ export interface ImportAnswers {
 
 export interface ImportOptions {
   defaultCurrency: CurrencyCode;
-  /** The phone's. */
+  /** From the device locale. */
   groupingSeparator: string;
   today: IsoDate;
   answers?: ImportAnswers;

@@ -33,7 +33,7 @@ function appendCells(text: string, cells: readonly LabeledCell[]): string {
   return (text === '' ? lines : [text, ...lines]).join('\n');
 }
 
-/** Applies the form's rules. `today` stands in for a date that the preview will ask for. */
+/** Applies the form's rules. `today` substitutes for a date that the preview will ask for. */
 function validateRecord(record: ImportedSubscription, row: SourceRow, { today }: RowContext): void {
   const { error } = subscriptionInputSchema.safeParse({
     ...record,

@@ -37,14 +37,14 @@ export interface Source {
   missingFields: ImportField[];
 }
 
-/** Ends the reading of a file; `parseImportFile` catches it. */
+/** Aborts the parsing of a file; `parseImportFile` catches it. */
 export class ImportFileError extends Error {
   constructor(readonly fileError: FileError) {
     super(`The import file is unreadable: ${fileError.code}.`);
   }
 }
 
-/** Ends the reading of one row; `parseImportFile` catches it. */
+/** Aborts the parsing of one row; `parseImportFile` catches it. */
 export class RowError extends Error {
   readonly rejection: Rejection;
 

@@ -4,7 +4,7 @@ import type { ImportField } from './column-roles';
 import { MAX_IMPORT_RECORD_COUNT } from './import-types';
 import { ImportFileError, type LabeledCell, type SourceRow } from './source';
 
-/** One record of a tracker's JSON export, in the words that a spreadsheet would use. */
+/** One record of a tracker's JSON export, as the text of spreadsheet cells. */
 export interface TrackerRecord {
   fields: Partial<Record<ImportField, string | null>>;
   /** By label. */
@@ -17,7 +17,7 @@ export const trackerNumberSchema = z.number().finite();
 
 const namedRecordSchema = z.object({ name: z.string() });
 
-/** Drops the noise of a binary fraction. Never three decimals, which could be digit grouping. */
+/** Removes floating-point error. Never three decimals, which could be digit grouping. */
 export function formatTrackerAmount(amount: number): string {
   return amount.toFixed(4).replace(/00$/, '');
 }

@@ -12,9 +12,9 @@ const UNITS_BY_CYCLE_ID = new Map([
 ]);
 const ONE_TIME_CYCLE_ID = 5;
 
-const optionalText = z.string().nullish();
-const optionalId = trackerNumberSchema.nullish();
-const optionalIds = z.array(trackerNumberSchema).nullish();
+const optionalTextSchema = z.string().nullish();
+const optionalIdSchema = trackerNumberSchema.nullish();
+const optionalIdsSchema = z.array(trackerNumberSchema).nullish();
 const lookupSchema = z.array(z.object({ id: trackerNumberSchema, name: z.string() })).nullish();
 
 const fileSchema = z.object({
@@ -32,19 +32,19 @@ const subscriptionSchema = z.object({
   currency_id: trackerNumberSchema,
   cycle: trackerNumberSchema,
   frequency: trackerNumberSchema,
-  next_payment: optionalText,
-  anchor_date: optionalText,
-  start_date: optionalText,
-  cancellation_date: optionalText,
+  next_payment: optionalTextSchema,
+  anchor_date: optionalTextSchema,
+  start_date: optionalTextSchema,
+  cancellation_date: optionalTextSchema,
   auto_renew: z.boolean().nullish(),
   inactive: z.boolean().nullish(),
   notify_days_before: trackerNumberSchema.nullish(),
-  notes: optionalText,
-  url: optionalText,
-  payment_method_id: optionalId,
-  folder_id: optionalId,
-  category_ids: optionalIds,
-  payer_ids: optionalIds,
+  notes: optionalTextSchema,
+  url: optionalTextSchema,
+  payment_method_id: optionalIdSchema,
+  folder_id: optionalIdSchema,
+  category_ids: optionalIdsSchema,
+  payer_ids: optionalIdsSchema,
 });
 
 function createNameLookup(

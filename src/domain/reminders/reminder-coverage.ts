@@ -23,7 +23,7 @@ const FIX_TIMES: TimeOfDay[] = [
   ...Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`),
   '23:55',
 ];
-/** A proposed reminder must still be ahead once the user has finished the form. */
+/** A proposed reminder must still be in the future once the user has finished the form. */
 const FIX_LEAD_MILLISECONDS = 10 * 60_000;
 
 /** Whether a reminder arrives for the current key date and, if none does, how to get one. */
@@ -35,10 +35,12 @@ export function getReminderCoverage(
   if (record.reminderOffsets.length === 0) return { status: 'off' };
   const keyDate = getKeyDate(record);
   const offsets = sortOffsets(record.reminderOffsets);
-  const getLead = (offset: number, time: TimeOfDay): number =>
+  const getLeadMilliseconds = (offset: number, time: TimeOfDay): number =>
     getZonedInstant(addDays(keyDate, -offset), time, timeZone).getTime() - now.getTime();
 
-  const upcomingOffset = offsets.find((offset) => getLead(offset, record.reminderTime) > 0);
+  const upcomingOffset = offsets.find(
+    (offset) => getLeadMilliseconds(offset, record.reminderTime) > 0,
+  );
   if (upcomingOffset !== undefined) {
     const reminder = { date: addDays(keyDate, -upcomingOffset), time: record.reminderTime };
     return { status: 'covered', reminder };
@@ -47,7 +49,7 @@ export function getReminderCoverage(
   const option = [
     ...FIX_OFFSETS.map((offset) => ({ offset, time: record.reminderTime })),
     ...FIX_TIMES.map((time) => ({ offset: 0, time })),
-  ].find(({ offset, time }) => getLead(offset, time) >= FIX_LEAD_MILLISECONDS);
+  ].find(({ offset, time }) => getLeadMilliseconds(offset, time) >= FIX_LEAD_MILLISECONDS);
   if (!option) return { status: 'missed', fix: null };
 
   const { offset, time } = option;

@@ -20,7 +20,7 @@ export const REMINDER_LIMITS = {
 export interface ReminderPlan {
   /** Nearest first. */
   reminders: PlannedReminder[];
-  /** When to ask the user to open the app; null when `reminders` is complete and safe to leave. */
+  /** When to ask the user to open the app; null when `reminders` is complete and none can be suspended. */
   refreshNoticeAt: Date | null;
 }
 
@@ -38,7 +38,7 @@ function getCapacityNoticeAt(nearest: readonly PlannedReminder[], capacity: numb
   return noticeAt > firstPlanned.fireAt ? noticeAt : firstPlanned.fireAt;
 }
 
-/** The first horizon that cuts off a record's later cycles. */
+/** The earliest horizon that omits a record's later cycles. */
 function findEarliestHorizon(
   subscriptions: readonly Subscription[],
   today: IsoDate,

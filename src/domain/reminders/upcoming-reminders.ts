@@ -10,7 +10,7 @@ export interface PlannedReminder extends Reminder {
   fireAt: Date;
 }
 
-interface Moment {
+interface ClockReading {
   now: Date;
   today: IsoDate;
   timeZone: string;
@@ -21,33 +21,37 @@ const SEARCH_DAY_COUNTS = [10, 40, 160];
 /** Covers a day's delay in delivery plus the widest difference between two zones. */
 const ELAPSED_DAY_COUNT = 3;
 
-function isUpcoming({ date, time }: Reminder, { now, today, timeZone }: Moment): boolean {
+function isUpcoming({ date, time }: Reminder, { now, today, timeZone }: ClockReading): boolean {
   return date === today ? getZonedInstant(date, time, timeZone) > now : date > today;
 }
 
-function listUpcoming(
+function listUpcomingReminders(
   subscriptions: readonly Subscription[],
   getEndDate: (subscription: Subscription) => IsoDate,
-  moment: Moment,
+  clockReading: ClockReading,
 ): Reminder[] {
-  const { today } = moment;
+  const { today } = clockReading;
   return subscriptions
     .flatMap((item) => listReminders(item, { start: today, end: getEndDate(item) }, today))
-    .filter((reminder) => isUpcoming(reminder, moment));
+    .filter((reminder) => isUpcoming(reminder, clockReading));
 }
 
 /** At least the nearest `count` reminders, or all within the horizon when there are fewer. */
 function findCandidates(
   subscriptions: readonly Subscription[],
   count: number,
-  moment: Moment,
+  clockReading: ClockReading,
 ): Reminder[] {
   for (const dayCount of SEARCH_DAY_COUNTS) {
-    const endDate = addDays(moment.today, dayCount);
-    const candidates = listUpcoming(subscriptions, () => endDate, moment);
+    const endDate = addDays(clockReading.today, dayCount);
+    const candidates = listUpcomingReminders(subscriptions, () => endDate, clockReading);
     if (candidates.length >= count) return candidates;
   }
-  return listUpcoming(subscriptions, (item) => getReminderHorizon(item, moment.today).date, moment);
+  return listUpcomingReminders(
+    subscriptions,
+    (item) => getReminderHorizon(item, clockReading.today).date,
+    clockReading,
+  );
 }
 
 /** Of two reminders at one instant, the one closer to its event is first. */
@@ -66,8 +70,8 @@ export function findNearestReminders(
   now: Date,
   timeZone: string,
 ): PlannedReminder[] {
-  const moment = { now, timeZone, today: getZonedDate(now, timeZone) };
-  const candidates = findCandidates(subscriptions.filter(hasReminders), count, moment);
+  const clockReading = { now, timeZone, today: getZonedDate(now, timeZone) };
+  const candidates = findCandidates(subscriptions.filter(hasReminders), count, clockReading);
   const candidatesByDate = groupBy(candidates, ({ date }) => date);
 
   // Whole days are converted, since a daylight-saving gap can reorder the times within one.

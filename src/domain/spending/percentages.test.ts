@@ -7,7 +7,7 @@ describe('allocatePercentages', () => {
     expect(allocatePercentages([504, 249, 247])).toEqual([50, 25, 25]);
   });
 
-  it('gives the spare point of a tie to the first share', () => {
+  it('gives the remaining point of a tie to the first share', () => {
     expect(allocatePercentages([1, 1, 1])).toEqual([34, 33, 33]);
   });
 

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { systemClock } from './system-clock';
 
-const HOUR = 3_600_000;
+const MILLISECONDS_PER_HOUR = 3_600_000;
 
 describe('systemClock', () => {
   const listener = jest.fn();
@@ -19,14 +19,14 @@ describe('systemClock', () => {
     jest.useRealTimers();
   });
 
-  it('stays silent before midnight', () => {
-    jest.advanceTimersByTime(HOUR - 1);
+  it('does not notify before midnight', () => {
+    jest.advanceTimersByTime(MILLISECONDS_PER_HOUR - 1);
 
     expect(listener).not.toHaveBeenCalled();
   });
 
   it('notifies at every midnight', () => {
-    jest.advanceTimersByTime(25 * HOUR);
+    jest.advanceTimersByTime(25 * MILLISECONDS_PER_HOUR);
 
     expect(listener).toHaveBeenCalledTimes(2);
   });

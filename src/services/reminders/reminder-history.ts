@@ -15,7 +15,12 @@ export interface ReminderHistory {
   save(scheduled: readonly PlannedReminder[]): Promise<void>;
 }
 
-function toRow({ id, subscription, kind, fireAt }: PlannedReminder): ScheduledReminder {
+function toScheduledReminder({
+  id,
+  subscription,
+  kind,
+  fireAt,
+}: PlannedReminder): ScheduledReminder {
   return { id, subscriptionId: subscription.id, kind, fireAt: fireAt.toISOString() };
 }
 
@@ -38,7 +43,10 @@ export function createReminderHistory(repository: Repository): ReminderHistory {
 
     async save(scheduled) {
       const scheduledIds = new Set(scheduled.map(({ id }) => id));
-      rows = [...firedRows.filter(({ id }) => !scheduledIds.has(id)), ...scheduled.map(toRow)];
+      rows = [
+        ...firedRows.filter(({ id }) => !scheduledIds.has(id)),
+        ...scheduled.map(toScheduledReminder),
+      ];
       await repository.saveScheduledReminders(rows).catch(() => undefined);
     },
   };

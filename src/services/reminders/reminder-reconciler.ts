@@ -57,16 +57,16 @@ async function collectFailedIds(
   return failedIds;
 }
 
-/** The refresh notice has done its job once the app is open. */
+/** The refresh notice is obsolete once the app is open. */
 function findObsoleteDeliveries(
   delivered: readonly ReminderNotification[],
   subscriptions: readonly Subscription[],
 ): ReminderNotification[] {
-  const liveIds = new Set(
+  const uncanceledIds = new Set(
     subscriptions.filter(({ status }) => status !== 'canceled').map(({ id }) => id),
   );
   return delivered.filter(({ id, data: { subscriptionId } }) =>
-    subscriptionId === null ? id === REFRESH_NOTICE_ID : !liveIds.has(subscriptionId),
+    subscriptionId === null ? id === REFRESH_NOTICE_ID : !uncanceledIds.has(subscriptionId),
   );
 }
 
@@ -75,7 +75,13 @@ export function createReconciler({ scheduler, repository, clock }: ReconcilerOpt
   const createNotifications = createContentCache();
   let isPendingListTrusted = !scheduler.listsClearedAlarms;
 
-  function schedule({ id, fireAt, title, body, data }: ReminderNotification): Promise<void> {
+  function scheduleNotification({
+    id,
+    fireAt,
+    title,
+    body,
+    data,
+  }: ReminderNotification): Promise<void> {
     const earliestFireAt = new Date(clock.getNow().getTime() + MIN_LEAD_MILLISECONDS);
     const safeFireAt = fireAt > earliestFireAt ? fireAt : earliestFireAt;
     return scheduler.schedule(id, safeFireAt, title, body, data);
@@ -100,7 +106,7 @@ export function createReconciler({ scheduler, repository, clock }: ReconcilerOpt
     const targets = createNotifications(reminders, textOptions);
     if (refreshNoticeAt) {
       const content = createNoticeContent('refreshNotice', textOptions.localization);
-      // First, so that it is in place even if the app is suspended before the rest.
+      // First, so that it is scheduled even if the app is suspended before the rest.
       targets.unshift({ id: REFRESH_NOTICE_ID, fireAt: refreshNoticeAt, ...content });
     }
 
@@ -113,7 +119,7 @@ export function createReconciler({ scheduler, repository, clock }: ReconcilerOpt
     // iOS keeps the 64 most recently added entries, so the stale ones go first.
     const failedIds = new Set([
       ...(await collectFailedIds(stale, ({ id }) => scheduler.cancel(id))),
-      ...(await collectFailedIds(missing, schedule)),
+      ...(await collectFailedIds(missing, scheduleNotification)),
     ]);
     const isComplete = failedIds.size === 0;
     isPendingListTrusted ||= isComplete;

@@ -27,9 +27,9 @@ interface TargetSchedule {
 export const MAX_ZONE_SHIFT_MILLISECONDS = 26 * 3_600_000;
 
 /**
- * The plan skips a time that has passed, but the system may still owe that reminder: Android
+ * The plan skips a time that has passed, but that reminder may still be pending: Android
  * delivers late, and travel east moves the local time past an alarm that has yet to fire, which
- * is then brought forward.
+ * is then rescheduled to now.
  */
 function findLateReminders({
   subscriptions,
@@ -58,7 +58,7 @@ function findLateReminders({
   });
 }
 
-/** The plan, corrected by what the system has already delivered and what it still owes. */
+/** The plan, without the reminders already delivered and with the late ones still pending. */
 export function createTargetSchedule(input: TargetInput): TargetSchedule {
   const { subscriptions, now, timeZone, limits, pending, firedIds } = input;
   const pendingIds = new Set(pending.map(({ id }) => id));
@@ -66,8 +66,8 @@ export function createTargetSchedule(input: TargetInput): TargetSchedule {
   const capacity = Math.max(limits.capacity - lateReminders.length, 0);
   const plan = planReminders(subscriptions, now, timeZone, { ...limits, capacity });
 
-  // Travel west, or a clock set back, puts a delivered reminder ahead again. One that is further
-  // ahead than any zone explains fired early under a wrong clock, and is still needed.
+  // Travel west, or a clock set back, moves a delivered reminder into the future. One that is
+  // beyond the maximum zone shift fired early under a wrong clock, and is still needed.
   const isRepeat = ({ id, fireAt }: PlannedReminder): boolean =>
     firedIds.has(id) &&
     !pendingIds.has(id) &&

@@ -134,29 +134,29 @@ describe.each([
 });
 
 describe('a process that is killed before COMMIT', () => {
-  let survivor: NodeDatabase;
+  let crashedDatabase: NodeDatabase;
 
   beforeEach(() => {
-    survivor = new NodeDatabase();
+    crashedDatabase = new NodeDatabase();
     // The driver takes its own lock directory for another process's, and so never rolls a journal
     // back. Hiding the directory gives SQLite the answer that a phone gives.
     const { accessSync } = fs;
     jest.spyOn(fs, 'accessSync').mockImplementation((path, mode) => {
-      if (path === `${survivor.path}.lock`) throw new Error(`Path ${path} is hidden.`);
+      if (path === `${crashedDatabase.path}.lock`) throw new Error(`Path ${path} is hidden.`);
       accessSync(path, mode);
     });
   });
 
   afterEach(() => {
     jest.restoreAllMocks();
-    survivor.dispose();
+    crashedDatabase.dispose();
   });
 
-  it('leaves the earlier data whole', async () => {
+  it('leaves the earlier data intact', async () => {
     database.onStatement = (source) => {
       if (source !== 'COMMIT') return;
-      copyFileSync(database.path, survivor.path);
-      copyFileSync(`${database.path}-journal`, `${survivor.path}-journal`);
+      copyFileSync(database.path, crashedDatabase.path);
+      copyFileSync(`${database.path}-journal`, `${crashedDatabase.path}-journal`);
     };
     const earlierBytes = readFileSync(database.path);
     // A small cache makes SQLite write uncommitted pages to the file.
@@ -164,7 +164,7 @@ describe('a process that is killed before COMMIT', () => {
     const replacement = buildUserData({ subscriptions: buildSubscriptions(300) });
     await repository.applyChanges(createReplacementChanges(replacement));
 
-    expect(readFileSync(survivor.path).equals(earlierBytes)).toBe(false);
-    expect(await createSqliteRepository(survivor).load()).toEqual(storedData);
+    expect(readFileSync(crashedDatabase.path).equals(earlierBytes)).toBe(false);
+    expect(await createSqliteRepository(crashedDatabase).load()).toEqual(storedData);
   });
 });
