@@ -27,7 +27,10 @@ function createProject(platform) {
       '<rootDir>/test/setup/native-modules.ts',
       '@shopify/flash-list/jestSetup',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/testing-library.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/animation-frames.ts',
+      '<rootDir>/test/setup/testing-library.ts',
+    ],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/setup/empty-module.js',
       '^@/(.*)$': '<rootDir>/src/$1',

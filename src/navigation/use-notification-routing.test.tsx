@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import type { FakeScheduler } from '@dev/stand-ins/fake-scheduler';
+import { startNewRecord } from '@test/app/record-actions';
 import { createTestServices, mountApp, renderApp } from '@test/app/render-app';
+import { sendResponse } from '@test/app/system-events';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { ReminderResponse } from '@/services/reminders/reminder-scheduler';
-import { flushAsyncWork, pressButton } from '@test/app/controls';
+import { pressButton } from '@test/app/controls';
 
 const subscription = buildSubscription();
 const subscriptions = [subscription];
@@ -17,14 +18,8 @@ const OPEN: ReminderResponse = {
 const MARK_RENEWED: ReminderResponse = { ...OPEN, action: 'markRenewed' };
 const OPEN_DELETED: ReminderResponse = { ...OPEN, subscriptionId: 'deleted' };
 
-async function sendResponse(scheduler: FakeScheduler, response: ReminderResponse) {
-  await act(() => scheduler.simulateResponse(response));
-  await flushAsyncWork();
-}
-
-async function startNewRecord() {
-  await pressButton('Add subscription');
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Unsaved');
+async function startUnsavedRecord() {
+  await startNewRecord({ name: 'Unsaved', price: '' });
 }
 
 describe('a tap', () => {
@@ -58,7 +53,7 @@ describe('a tap', () => {
 
   it('keeps an unsaved form underneath Detail', async () => {
     const { scheduler } = await renderApp({ subscriptions });
-    await startNewRecord();
+    await startUnsavedRecord();
 
     await sendResponse(scheduler, OPEN);
     await pressButton('Back');
@@ -68,7 +63,7 @@ describe('a tap', () => {
 
   it('stays on an unsaved form when the record is deleted', async () => {
     const { scheduler } = await renderApp({ subscriptions });
-    await startNewRecord();
+    await startUnsavedRecord();
 
     await sendResponse(scheduler, OPEN_DELETED);
 

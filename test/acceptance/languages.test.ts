@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { flushAsyncWork, pressControl } from '@test/app/controls';
+import { pressControl } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
@@ -8,7 +8,6 @@ import { buildSubscription } from '@test/builders/subscription-builder';
 async function selectGerman() {
   await openSettings('Language, System');
   await pressControl('radio', 'Deutsch');
-  await flushAsyncWork();
 }
 
 it("overrides the device's language from Settings", async () => {

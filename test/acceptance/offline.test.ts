@@ -7,7 +7,7 @@ import { NodeDatabase } from '@test/storage/node-database';
 import { createSqliteRepository } from '@/services/storage/sqlite-repository';
 
 import { addRecord, editPrice, openRecord } from '@test/app/record-actions';
-import { pressButton, pressControl } from '@test/app/controls';
+import { openTab, pressButton } from '@test/app/controls';
 
 const database = new NodeDatabase();
 const networkApi = jest.fn(() => {
@@ -26,7 +26,7 @@ test('acceptance 12: offline changes are still there after a restart', async () 
   await renderApp({ repository: createSqliteRepository(database) });
   await addRecord({ name: 'Streamly', price: '10.00' });
   await addRecord({ name: 'Cloudly', price: '4.00' });
-  await pressControl('tab', 'Subscriptions');
+  await openTab('Subscriptions');
   await openRecord('Streamly');
   await editPrice('12.99');
   await pressButton('Back');
@@ -37,7 +37,7 @@ test('acceptance 12: offline changes are still there after a restart', async () 
 
   await screen.unmount();
   await renderApp({ repository: createSqliteRepository(database) });
-  await pressControl('tab', 'Subscriptions');
+  await openTab('Subscriptions');
 
   expect(getRowNames()).toEqual(['Streamly']);
   expect(getRow('Streamly')).toHaveAccessibleName(/USD 12\.99/);

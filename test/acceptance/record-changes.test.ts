@@ -5,7 +5,7 @@ import { getRow, getRowNames } from '@test/app/row-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import { editPrice, openRecord } from '@test/app/record-actions';
-import { pressButton, pressControl } from '@test/app/controls';
+import { openTab, pressButton, pressControl } from '@test/app/controls';
 
 test('acceptance 5: an edited price is listed and charted beside the earlier one', async () => {
   await renderApp({ subscriptions: [buildSubscription({ priceMinor: 999 })] });
@@ -58,7 +58,7 @@ test('acceptance 9: a canceled record leaves the totals and loses its reminders'
 
   expect(scheduler.pending).toEqual([]);
   expect(screen.queryByRole('summary')).toBeNull();
-  await pressControl('tab', 'Subscriptions');
+  await openTab('Subscriptions');
   await pressControl('radio', 'Canceled 1');
   expect(getRowNames()).toEqual(['Streamly']);
 });

@@ -6,7 +6,7 @@ import { buildSubscription } from '@test/builders/subscription-builder';
 import { InMemoryRepository } from '@test/storage/in-memory-repository';
 
 import { startNewRecord } from '@test/app/record-actions';
-import { pressButton, pressControl } from '@test/app/controls';
+import { openTab, pressButton } from '@test/app/controls';
 
 function getTotalLines() {
   return screen.queryAllByRole('summary').map(({ props }) => props['aria-label']);
@@ -44,7 +44,7 @@ test('acceptance 3: Spending shows the monthly share of a yearly record', async 
   });
   await renderApp({ subscriptions: [yearly] });
 
-  await pressControl('tab', 'Spending');
+  await openTab('Spending');
 
   expect(screen.getByRole('heading', { name: 'Spending' })).toBeOnTheScreen();
   expect(getTotalLines()).toEqual(['Monthly total USD 10.00, yearly estimate USD 120.00']);

@@ -15,13 +15,13 @@ import type { Subscription } from '@/domain/subscription';
 import { createInitialData } from '@/domain/user-data';
 import type { ReminderPermission } from '@/services/reminders/reminder-scheduler';
 import type { Repository } from '@/services/storage/repository';
-import { flushAsyncWork } from './controls';
+import { waitForTabTransition } from './controls';
 
 interface AppOptions<AppRepository> {
   subscriptions?: readonly Subscription[];
   categories?: readonly Category[];
   settings?: Partial<Settings>;
-  /** Takes the place of the three options above. */
+  /** Replaces the three options above. */
   repository?: AppRepository;
   permission?: ReminderPermission;
   /** An ISO instant. The default is 08:00 on `TODAY` in Europe/Berlin, the clock's zone. */
@@ -60,7 +60,7 @@ export function createTestServices<AppRepository extends Repository = InMemoryRe
 export async function mountApp(services: ReturnType<typeof createTestServices<Repository>>) {
   await render(<App services={services} />);
   await screen.findAllByRole('heading');
-  await flushAsyncWork();
+  await waitForTabTransition();
 }
 
 export async function renderApp<AppRepository extends Repository = InMemoryRepository>(

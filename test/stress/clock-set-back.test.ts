@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { pickBackupFile } from '@test/app/backup-actions';
-import { pressButton, pressControl } from '@test/app/controls';
+import { openTab, pressButton } from '@test/app/controls';
 import { editPrice } from '@test/app/record-actions';
 import { getRow, runRowAction } from '@test/app/row-actions';
 import { openSettings } from '@test/app/settings-actions';
+import { setClock } from '@test/app/system-events';
 import { buildBackupText } from '@test/builders/backup-builder';
 
-import { getStoredRecord, renderStressApp, setClock, tapNotification } from './stress-actions';
+import { getStoredRecord, renderStressApp, tapNotification } from './stress-actions';
 import { overdueRecord, STRESS_DATA } from './stress-data';
 
 /** Before any of the records was created. */
@@ -33,7 +34,7 @@ it('keeps a record with a later cancellation date under Canceled', async () => {
   const services = await renderStressApp();
   await setClock(services, EARLIER_INSTANT);
 
-  await pressControl('tab', 'Subscriptions');
+  await openTab('Subscriptions');
 
   expect(screen.getByRole('radio', { name: 'Canceled 1' })).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/app/controls';
+import { doubleTapButton, pressButton } from '@test/app/controls';
 import { openSettings } from '@test/app/settings-actions';
 
-import { doubleTapButton, renderStressApp, tapNotification } from './stress-actions';
+import { renderStressApp, tapNotification } from './stress-actions';
 import { activeRecord } from './stress-data';
 import { WRITE_FLOWS } from './write-flows';
 

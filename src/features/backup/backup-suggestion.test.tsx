@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { flushAsyncWork, pressButton } from '@test/app/controls';
+import { pressButton } from '@test/app/controls';
 
 const subscriptions = Array.from({ length: 5 }, () => buildSubscription());
 
@@ -15,6 +15,5 @@ it('leads from the Dashboard to the backup screen', async () => {
 it('disappears when dismissed', async () => {
   await renderApp({ subscriptions });
   await pressButton('Dismiss the backup suggestion');
-  await flushAsyncWork();
   expect(screen.queryByText('Keep a copy of your list')).toBeNull();
 });

@@ -2,11 +2,10 @@ import { act, renderHook, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
 import { createTestServices } from '@test/app/render-app';
+import { TestUiProviders } from '@test/app/render-ui';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { Subscription } from '@/domain/subscription';
-import { LocalizationProvider } from '@/shared/i18n/localization-provider';
-import { UiProviders } from '@/shared/ui/ui-providers';
 import { AppContext } from '@/stores/app-context';
 import { createAppContext } from '@/stores/app-lifecycle';
 
@@ -21,9 +20,7 @@ async function renderActions(subscriptions: Subscription[]) {
   await getState().load();
   const wrapper = ({ children }: { children: ReactNode }) => (
     <AppContext value={context}>
-      <LocalizationProvider language="en">
-        <UiProviders appearance="dark">{children}</UiProviders>
-      </LocalizationProvider>
+      <TestUiProviders>{children}</TestUiProviders>
     </AppContext>
   );
   const { result } = await renderHook(useRenewalActions, { wrapper });

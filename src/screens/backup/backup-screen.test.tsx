@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openBackupScreen } from '@test/app/backup-actions';
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { flushAsyncWork, pressButton } from '@test/app/controls';
+import { pressButton } from '@test/app/controls';
 
 const NOW = '2027-01-11T07:00:00.000Z';
 const gym = buildSubscription({ name: 'Gym' });
@@ -67,7 +67,6 @@ it.each([
   const { getLastBackupAt } = await renderBackupScreen();
   await pressButton('Share backup');
   await pressButton(answer);
-  await flushAsyncWork();
   expect(await getLastBackupAt()).toBe(expected);
 });
 

@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import { StorageError } from '@/services/storage/storage-error';
-import { pressButton } from '@test/app/controls';
+import { enterText, openTab, pressButton } from '@test/app/controls';
 
 /** The monthly total is EUR 10.00. */
 async function openBudget(monthlyBudgets: Record<string, number> = {}) {
@@ -12,13 +12,13 @@ async function openBudget(monthlyBudgets: Record<string, number> = {}) {
     subscriptions: [buildSubscription()],
     settings: { monthlyBudgets },
   });
-  await fireEvent.press(screen.getByRole('tab', { name: 'Spending' }));
+  await openTab('Spending');
   await pressButton(/monthly budget/i);
   return services;
 }
 
 async function saveBudget(amountText: string): Promise<void> {
-  await fireEvent.changeText(screen.getByLabelText('Budget in EUR'), amountText);
+  await enterText('Budget in EUR', amountText);
   await pressButton('Save');
 }
 
@@ -60,7 +60,7 @@ describe('Budget', () => {
 
   it('asks before discarding a changed amount', async () => {
     await openBudget({ EUR: 2500 });
-    await fireEvent.changeText(screen.getByLabelText('Budget in EUR'), '30');
+    await enterText('Budget in EUR', '30');
     await pressButton('Close');
 
     expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();

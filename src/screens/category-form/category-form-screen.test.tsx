@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { pressButton, pressControl } from '@test/app/controls';
+import { enterText, pressButton, pressControl } from '@test/app/controls';
 
 const MUSIC = { id: 'music', name: null, color: '#22C55E', builtIn: true };
 
@@ -18,7 +18,7 @@ async function openCategoryForm(buttonName: string | RegExp) {
 }
 
 async function saveName(name: string) {
-  await fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await enterText('Name', name);
   await pressButton('Save');
 }
 

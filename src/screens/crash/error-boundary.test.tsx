@@ -1,7 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { LocalizationProvider } from '@/shared/i18n/localization-provider';
+import { pressButton } from '@test/app/controls';
 
 import { ErrorBoundary } from './error-boundary';
 
@@ -35,7 +36,7 @@ describe('ErrorBoundary', () => {
     const readContent = await renderFailingContent();
     readContent.mockReturnValue('Recovered');
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });

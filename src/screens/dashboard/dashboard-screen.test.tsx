@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices, mountApp, renderApp } from '@test/app/render-app';
 import { getRow, getRowActions, runRowAction } from '@test/app/row-actions';
+import { setClock } from '@test/app/system-events';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { Subscription } from '@/domain/subscription';
@@ -93,12 +94,9 @@ describe('rows', () => {
   });
 
   it('moves a record to Overdue when its day has passed', async () => {
-    const { clock } = await renderRecords({ nextRenewal: '2027-01-11' });
+    const services = await renderRecords({ nextRenewal: '2027-01-11' });
 
-    await act(() => {
-      clock.setNow(new Date('2027-01-12T07:00:00Z'));
-      clock.simulateForeground();
-    });
+    await setClock(services, '2027-01-12T07:00:00Z');
 
     expect(screen.getByRole('heading', { name: 'Overdue' })).toBeVisible();
   });

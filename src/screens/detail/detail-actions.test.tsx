@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderDetail } from '@test/app/render-detail';
+import { sendResponse } from '@test/app/system-events';
 import { buildSubscription } from '@test/builders/subscription-builder';
 import { flushAsyncWork, pressButton } from '@test/app/controls';
 
@@ -125,9 +126,7 @@ describe('Delete', () => {
   it('leaves a screen underneath saying that the record is gone', async () => {
     const { scheduler } = await renderDetail(buildSubscription({ id: 'record' }));
     await pressButton('Edit');
-    await act(() =>
-      scheduler.simulateResponse({ action: 'open', subscriptionId: 'record', billingDate: null }),
-    );
+    await sendResponse(scheduler, { action: 'open', subscriptionId: 'record', billingDate: null });
     await confirmDelete();
 
     await pressButton('Go back');

@@ -8,7 +8,7 @@ import { buildSubscription } from '@test/builders/subscription-builder';
 
 import { createBuiltInCategories } from '@/domain/category';
 import { createDefaultSettings } from '@/domain/settings';
-import { flushAsyncWork, pressButton, pressControl } from '@test/app/controls';
+import { enterText, flushAsyncWork, openTab, pressButton, pressControl } from '@test/app/controls';
 
 const EXPORT_FILE = { name: 'list.csv', mimeType: 'text/csv', text: 'Streamly' } as const;
 
@@ -18,7 +18,7 @@ function renderWithRecord() {
 
 async function eraseEverything(confirmationText = 'ERASE') {
   await openSettings('Erase all data');
-  await fireEvent.changeText(screen.getByLabelText('Type ERASE to confirm'), confirmationText);
+  await enterText('Type ERASE to confirm', confirmationText);
   await fireEvent.press(screen.getByRole('button', { name: 'Erase everything' }));
   await flushAsyncWork();
 }
@@ -58,7 +58,7 @@ describe('EraseScreen', () => {
 
   it('resets the stored list preferences', async () => {
     await renderWithRecord();
-    await pressControl('tab', 'Subscriptions');
+    await openTab('Subscriptions');
     await pressControl('radio', /^Trials/);
 
     await eraseEverything();
@@ -68,7 +68,7 @@ describe('EraseScreen', () => {
 
   it('clears the search text', async () => {
     await renderWithRecord();
-    await pressControl('tab', 'Subscriptions');
+    await openTab('Subscriptions');
     await fireEvent.changeText(screen.getByRole('searchbox'), 'stream');
 
     await eraseEverything();

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Subscription } from '@/domain/subscription';
 import { renderApp } from '@test/app/render-app';
+import { openSettings } from '@test/app/settings-actions';
 import { LIST_HEADER } from '@test/builders/import-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { pressButton, pressControl } from '@test/app/controls';
+import { doubleTapButton, pressButton, pressControl } from '@test/app/controls';
 
 const GYM_ROW = 'Gym,€10,monthly,2027-02-01';
 const UNDATED_ROW = 'Mail,€2,yearly,';
@@ -12,9 +13,7 @@ const UNDATED_ROW = 'Mail,€2,yearly,';
 async function pickLines(lines: string[], subscriptions: Subscription[] = []) {
   const { files, repository } = await renderApp({ subscriptions });
   files.pickedContent = lines.join('\n');
-  await pressControl('tab', 'Settings');
-  await pressButton(/^Import a list/);
-  await pressButton('Choose a file');
+  await openSettings(/^Import a list/, 'Choose a file');
   await screen.findByRole('button', { name: 'Choose another file' });
   return { repository, loadRecords: async () => (await repository.load())?.subscriptions };
 }
@@ -95,11 +94,7 @@ it('reads a column that the user assigns', async () => {
 
 it('writes once on a double tap', async () => {
   const { loadRecords } = await pickLines([LIST_HEADER, GYM_ROW]);
-  const button = screen.getByRole('button', { name: 'Import 1 subscription' });
-  await act(async () => {
-    button.props.onClick({});
-    button.props.onClick({});
-  });
+  await doubleTapButton('Import 1 subscription');
   await screen.findByRole('heading', { name: '1 subscription added' });
 
   expect(await loadRecords()).toHaveLength(1);

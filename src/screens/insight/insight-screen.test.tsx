@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButton } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
@@ -10,8 +11,8 @@ async function openSavings(recordCount: number): Promise<void> {
     buildSubscription({ status: 'canceled' }),
   );
   await renderApp({ subscriptions });
-  await fireEvent.press(screen.getByRole('tab', { name: 'Spending' }));
-  await fireEvent.press(screen.getByRole('button', { name: /^See all/ }));
+  await openTab('Spending');
+  await pressButton(/^See all/);
 }
 
 describe('Insight', () => {

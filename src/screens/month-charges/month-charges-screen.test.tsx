@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButton } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
@@ -7,8 +8,8 @@ import type { Subscription } from '@/domain/subscription';
 
 async function openJanuary(subscriptions: Subscription[]): Promise<void> {
   await renderApp({ subscriptions });
-  await fireEvent.press(screen.getByRole('tab', { name: 'Spending' }));
-  await fireEvent.press(screen.getByRole('button', { name: /^January 2027, EUR/ }));
+  await openTab('Spending');
+  await pressButton(/^January 2027, EUR/);
 }
 
 describe('MonthCharges', () => {
@@ -23,7 +24,7 @@ describe('MonthCharges', () => {
 
   it('steps to a month without charges', async () => {
     await openJanuary([buildSubscription({ cycle: { kind: 'yearly' } })]);
-    await fireEvent.press(screen.getByRole('button', { name: 'Next month' }));
+    await pressButton('Next month');
 
     expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'No charges this month' })).toBeOnTheScreen();

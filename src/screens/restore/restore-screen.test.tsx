@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Subscription } from '@/domain/subscription';
 import { openBackupScreen, pickBackupFile } from '@test/app/backup-actions';
 import { renderApp } from '@test/app/render-app';
 import { buildBackupText } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { flushAsyncWork, pressButton } from '@test/app/controls';
+import { flushAsyncWork, pressButton, pressControl } from '@test/app/controls';
 
 const gym = buildSubscription({ name: 'Gym' });
 const radio = buildSubscription({ name: 'Radio' });
@@ -26,7 +26,7 @@ async function renderPreview(storedSubscriptions: Subscription[]) {
 }
 
 async function requestReplacement() {
-  await fireEvent.press(screen.getByRole('radio', { name: /^Replace/ }));
+  await pressControl('radio', /^Replace/);
   await pressButton('Replace my data');
 }
 

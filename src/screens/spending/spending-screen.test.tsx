@@ -1,15 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription, editSubscription } from '@test/builders/subscription-builder';
 
 import * as forecast from '@/domain/spending/forecast';
 import type { Subscription } from '@/domain/subscription';
-import { flushAsyncWork } from '@test/app/controls';
+import { openTab, pressButton, pressControl } from '@test/app/controls';
 
 async function openSpending(...subscriptions: Subscription[]): Promise<void> {
   await renderApp({ subscriptions });
-  await fireEvent.press(screen.getByRole('tab', { name: 'Spending' }));
+  await openTab('Spending');
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -35,7 +35,7 @@ describe('Spending', () => {
       buildSubscription({ categoryId: 'music' }),
       buildSubscription({ categoryId: 'vpn', currency: 'USD', priceMinor: 400 }),
     );
-    await fireEvent.press(screen.getByRole('radio', { name: 'USD' }));
+    await pressControl('radio', 'USD');
 
     expect(screen.getAllByLabelText(/of the total$/)).toEqual([
       screen.getByLabelText('VPN, USD 4.00 a month, 100% of the total'),
@@ -61,9 +61,8 @@ describe('Spending', () => {
 
   describe('after a write while another screen is focused', () => {
     async function renewFromTopCosts(): Promise<void> {
-      await fireEvent.press(screen.getByRole('button', { name: /^Streamly,.*a month$/ }));
-      await fireEvent.press(screen.getByRole('button', { name: 'Mark renewed' }));
-      await flushAsyncWork();
+      await pressButton(/^Streamly,.*a month$/);
+      await pressButton('Mark renewed');
     }
 
     it('does not recompute the forecast', async () => {
@@ -78,7 +77,7 @@ describe('Spending', () => {
     it('shows the change on return', async () => {
       await openSpending(buildSubscription());
       await renewFromTopCosts();
-      await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+      await pressButton('Back');
 
       expect(screen.getByRole('button', { name: 'January 2027, EUR 0.00' })).toBeOnTheScreen();
     });

@@ -1,9 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { renderApp } from '@test/app/render-app';
 
 import { AppText } from '@/shared/ui/app-text';
-import { flushAsyncWork } from '@test/app/controls';
+import { enterText, flushAsyncWork, pressButton } from '@test/app/controls';
 
 // Every field renders its label through `AppText`, so the calls show which fields rendered. Jest
 // runs without React Compiler, so no memoization hides a render.
@@ -13,19 +11,18 @@ jest.mock('@/shared/ui/app-text', () => ({
 
 async function openForm() {
   await renderApp();
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Add subscription' })[0]!);
-  await fireEvent.press(screen.getByRole('button', { name: 'Notes and how to cancel' }));
-  await flushAsyncWork();
+  await pressButton('Add subscription');
+  await pressButton('Notes and how to cancel');
 }
 
 async function openChangedForm() {
   await openForm();
-  await fireEvent.changeText(screen.getByLabelText('Payment method'), 'Visa');
+  await enterText('Payment method', 'Visa');
 }
 
 async function listTextsRenderedByKeystroke(label: string, text: string) {
   jest.mocked(AppText).mockClear();
-  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await enterText(label, text);
   await flushAsyncWork();
   return jest.mocked(AppText).mock.calls.map(([{ children }]) => children);
 }
@@ -63,8 +60,7 @@ describe('a keystroke', () => {
 
   it('renders no field without an error after a refused save', async () => {
     await openChangedForm();
-    await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await flushAsyncWork();
+    await pressButton('Save');
 
     expect(await listTextsRenderedByKeystroke('Name', '7')).not.toContain('Billing cycle');
   });

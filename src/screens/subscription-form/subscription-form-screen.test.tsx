@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { renderApp } from '@test/app/render-app';
@@ -7,12 +7,7 @@ import { buildSubscription } from '@test/builders/subscription-builder';
 import type { Subscription } from '@/domain/subscription';
 import type { Repository } from '@/services/storage/repository';
 import { StorageError } from '@/services/storage/storage-error';
-import { enterText, flushAsyncWork, pressButton, pressControl } from '@test/app/controls';
-
-async function saveForm() {
-  await pressButton('Save');
-  await flushAsyncWork();
-}
+import { enterText, pressButton, pressControl } from '@test/app/controls';
 
 async function loadRecords(repository: Repository) {
   return (await repository.load())?.subscriptions;
@@ -20,7 +15,7 @@ async function loadRecords(repository: Repository) {
 
 async function openAddForm(options?: Parameters<typeof renderApp>[0]) {
   const services = await renderApp(options);
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Add subscription' })[0]!);
+  await pressButton('Add subscription');
   return services;
 }
 
@@ -44,7 +39,7 @@ describe('adding', () => {
     await enterText('Name', 'spot');
     await pressButton('Spotify');
     await enterText('Price', '11,99');
-    await saveForm();
+    await pressButton('Save');
 
     expect(await loadRecords(repository)).toMatchObject([
       { name: 'Spotify', categoryId: 'music', priceMinor: 1199, nextRenewal: '2027-02-11' },
@@ -70,7 +65,7 @@ describe('adding', () => {
     const { repository } = await openFilledForm();
     await pressControl('switch', 'Free trial');
     await pressControl('radio', 'In 14 days');
-    await saveForm();
+    await pressButton('Save');
 
     expect(await loadRecords(repository)).toMatchObject([
       { status: 'trial', trialEnd: '2027-01-25', nextRenewal: null },
@@ -89,7 +84,7 @@ describe('adding', () => {
     const { repository } = await openFilledForm();
     const pendingWrite = new Promise<void>(() => undefined);
     const applyChanges = jest.spyOn(repository, 'applyChanges').mockReturnValue(pendingWrite);
-    await saveForm();
+    await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
     expect(applyChanges).toHaveBeenCalledTimes(1);
@@ -98,7 +93,7 @@ describe('adding', () => {
   it('keeps the contents when the write fails', async () => {
     const { repository } = await openFilledForm();
     jest.spyOn(repository, 'applyChanges').mockRejectedValue(new StorageError('full', 'Disk full'));
-    await saveForm();
+    await pressButton('Save');
 
     expect(screen.getByText('Could not save, free some space')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Streamly');
@@ -109,7 +104,7 @@ describe('errors', () => {
   it('shows all of them at once and stores nothing', async () => {
     const { repository } = await openAddForm();
     await pressControl('switch', 'Free trial');
-    await saveForm();
+    await pressButton('Save');
 
     expect(screen.getAllByRole('alert').map(({ children }) => children[0])).toEqual([
       'Enter a name.',
@@ -122,11 +117,10 @@ describe('errors', () => {
   it('clears one that a change to another field resolves', async () => {
     await openFilledForm();
     await pressControl('radio', 'One-time');
-    await saveForm();
+    await pressButton('Save');
     expect(screen.getByText('Pick a date.')).toBeOnTheScreen();
 
     await pressControl('radio', 'Yearly');
-    await flushAsyncWork();
 
     expect(screen.queryByText('Pick a date.')).not.toBeOnTheScreen();
   });
@@ -136,7 +130,7 @@ describe('errors', () => {
     await pressButton('Notes and how to cancel');
     await enterText('Notes', 'x'.repeat(5001));
     await pressButton('Notes and how to cancel');
-    await saveForm();
+    await pressButton('Save');
 
     expect(screen.getByText('This is too long. The limit is 5,000 characters.')).toBeOnTheScreen();
   });
@@ -148,7 +142,7 @@ describe('editing', () => {
     await enterText('Price', '12.99');
     await pressButton(/^New price effective from/);
     await pressButton('Next renewal');
-    await saveForm();
+    await pressButton('Save');
 
     expect(await loadRecords(repository)).toMatchObject([
       { priceMinor: 1000, priceHistory: [{}, { priceMinor: 1299, effectiveFrom: '2027-01-16' }] },
@@ -168,7 +162,7 @@ describe('editing', () => {
     await pressControl('radio', 'Notice period');
     await enterText('Notice before each renewal', '3');
     await enterText('Shared between', '4');
-    await saveForm();
+    await pressButton('Save');
 
     expect(await loadRecords(repository)).toMatchObject([
       { noticePeriod: { unit: 'months', count: 3 }, shareCount: 4 },

@@ -6,7 +6,7 @@ import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { Subscription } from '@/domain/subscription';
 import { resetListPreferences, updateListPreferences } from '@/stores/list-preferences.store';
-import { pressButton } from '@test/app/controls';
+import { openTab, pressButton, pressControl } from '@test/app/controls';
 
 const RECORDS = [
   buildSubscription({ name: 'Streamly' }),
@@ -17,14 +17,14 @@ const RECORDS = [
 
 async function renderList(subscriptions: Subscription[] = RECORDS) {
   await renderApp({ subscriptions });
-  await fireEvent.press(screen.getByRole('tab', { name: 'Subscriptions' }));
+  await openTab('Subscriptions');
 }
 
 async function selectFilter(filter: string) {
-  await fireEvent.press(screen.getByRole('radio', { name: new RegExp(`^${filter} \\d`) }));
+  await pressControl('radio', new RegExp(`^${filter} \\d`));
 }
 
-async function search(query: string) {
+async function enterQuery(query: string) {
   await fireEvent.changeText(screen.getByRole('searchbox', { name: 'Search by name' }), query);
 }
 
@@ -89,7 +89,7 @@ describe('search', () => {
   it('narrows the list once typing pauses', async () => {
     await renderList();
 
-    await search('ecole');
+    await enterQuery('ecole');
 
     await waitFor(() => expect(getRowNames()).toEqual(['École']));
   });
@@ -97,7 +97,7 @@ describe('search', () => {
   it('offers to search all records when the filter has no match', async () => {
     await renderList();
     await selectFilter('Trials');
-    await search('gym');
+    await enterQuery('gym');
 
     await pressButton('Search all subscriptions');
 
@@ -106,7 +106,7 @@ describe('search', () => {
 
   it('restores the list at once when a search without matches is cleared', async () => {
     await renderList();
-    await search('yoga');
+    await enterQuery('yoga');
 
     await pressButton('Clear the search');
 
@@ -118,7 +118,7 @@ it('shows the sort that was picked in the sheet', async () => {
   await renderList();
 
   await pressButton('Sort by, Next date');
-  await fireEvent.press(await screen.findByRole('radio', { name: /^Name/ }));
+  await pressControl('radio', /^Name/);
 
   expect(await screen.findByRole('button', { name: 'Sort by, Name' })).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { pressControl } from '@test/app/controls';
+import { pressButton } from '@test/app/controls';
 
 function openUpcomingReminders() {
   return openSettings(/^Notifications,/, /^Upcoming reminders,/);
@@ -26,10 +26,7 @@ describe('UpcomingRemindersScreen', () => {
     await renderApp({ subscriptions: [buildSubscription()] });
     await openUpcomingReminders();
 
-    await pressControl(
-      'button',
-      'Streamly, Renews Jan 16, reminder on Wednesday, January 13 at 09:00',
-    );
+    await pressButton('Streamly, Renews Jan 16, reminder on Wednesday, January 13 at 09:00');
 
     expect(screen.getByRole('heading', { name: 'Streamly' })).toBeOnTheScreen();
   });

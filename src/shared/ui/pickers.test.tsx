@@ -1,27 +1,16 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
-
-import { LocalizationProvider } from '@/shared/i18n/localization-provider';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Button } from './button';
 import { DateField } from './date-field';
 import { SelectField } from './select-field';
-import { UiProviders } from './ui-providers';
 import { pressButton, pressControl } from '@test/app/controls';
-
-async function renderField(field: ReactElement): Promise<void> {
-  await render(
-    <LocalizationProvider language="en">
-      <UiProviders appearance="dark">{field}</UiProviders>
-    </LocalizationProvider>,
-  );
-}
+import { renderUi } from '@test/app/render-ui';
 
 describe('SelectField', () => {
   const options = ['Music', 'École', 'C++ (books)'].map((label) => ({ value: label, label }));
 
   async function openList(onChange = jest.fn()): Promise<void> {
-    await renderField(
+    await renderUi(
       <SelectField
         label="Category"
         options={options}
@@ -64,7 +53,7 @@ describe('SelectField', () => {
 
 describe('DateField', () => {
   async function openPicker(onChange = jest.fn()): Promise<void> {
-    await renderField(
+    await renderUi(
       <DateField
         label="Next renewal"
         value={null}

@@ -1,12 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
-
-import { LocalizationProvider } from '@/shared/i18n/localization-provider';
 
 import { Button } from './button';
 import { ConfirmSheet } from './confirm-sheet';
-import { UiProviders } from './ui-providers';
 import { pressButton } from '@test/app/controls';
+import { renderUi } from '@test/app/render-ui';
 
 function TwoStepConfirmation(): ReactElement {
   const [stepNumber, setStepNumber] = useState(0);
@@ -29,13 +27,7 @@ function TwoStepConfirmation(): ReactElement {
 }
 
 beforeEach(async () => {
-  await render(
-    <LocalizationProvider language="en">
-      <UiProviders appearance="light">
-        <TwoStepConfirmation />
-      </UiProviders>
-    </LocalizationProvider>,
-  );
+  await renderUi(<TwoStepConfirmation />);
   await pressButton('Open');
   await screen.findByRole('heading', { name: 'Step 1' });
 });

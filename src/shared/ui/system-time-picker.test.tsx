@@ -1,11 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { LocalizationProvider } from '@/shared/i18n/localization-provider';
+import { pressButton } from '@test/app/controls';
+import { renderUi } from '@test/app/render-ui';
 
 import { SystemTimePicker } from './system-time-picker';
-import { UiProviders } from './ui-providers';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -15,7 +14,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 async function confirmInitialValue(): Promise<void> {
   if (Platform.OS === 'ios') {
-    await fireEvent.press(await screen.findByRole('button', { name: 'Done' }));
+    await pressButton('Done');
     return;
   }
   const { value, onValueChange } = jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
@@ -24,12 +23,8 @@ async function confirmInitialValue(): Promise<void> {
 
 it('returns an unchanged time as it was given', async () => {
   const onConfirm = jest.fn();
-  await render(
-    <LocalizationProvider language="en">
-      <UiProviders appearance="dark">
-        <SystemTimePicker isOpen value="23:05" onConfirm={onConfirm} onClose={jest.fn()} />
-      </UiProviders>
-    </LocalizationProvider>,
+  await renderUi(
+    <SystemTimePicker isOpen value="23:05" onConfirm={onConfirm} onClose={jest.fn()} />,
   );
 
   await confirmInitialValue();

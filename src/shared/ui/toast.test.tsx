@@ -1,4 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+
+import { pressButton } from '@test/app/controls';
 
 import { showToast } from './toast';
 import { UiProviders } from './ui-providers';
@@ -18,13 +20,13 @@ it('shows its message as an alert', () => {
 });
 
 it('runs its action when the button is pressed', async () => {
-  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(undoRenewal).toHaveBeenCalledTimes(1);
 });
 
 it('disappears after its action', async () => {
-  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(screen.queryByRole('alert')).toBeNull();
 });

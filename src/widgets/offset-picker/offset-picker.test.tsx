@@ -1,8 +1,8 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { LocalizationProvider } from '@/shared/i18n/localization-provider';
-import { UiProviders } from '@/shared/ui/ui-providers';
+import { enterText, pressButton, pressControl } from '@test/app/controls';
+import { renderUi } from '@test/app/render-ui';
 
 import { OffsetPicker } from './offset-picker';
 
@@ -12,18 +12,12 @@ function StatefulPicker({ initialOffsets }: { initialOffsets: number[] }) {
 }
 
 async function renderPicker(initialOffsets: number[]) {
-  await render(
-    <LocalizationProvider language="en">
-      <UiProviders appearance="dark">
-        <StatefulPicker initialOffsets={initialOffsets} />
-      </UiProviders>
-    </LocalizationProvider>,
-  );
+  await renderUi(<StatefulPicker initialOffsets={initialOffsets} />);
 }
 
 async function typeCustomOffset(...texts: string[]) {
-  await fireEvent.press(screen.getByRole('button', { name: 'Add another number of days' }));
-  for (const text of texts) await fireEvent.changeText(screen.getByLabelText('Days before'), text);
+  await pressButton('Add another number of days');
+  for (const text of texts) await enterText('Days before', text);
 }
 
 function getCheckedLabels() {
@@ -35,14 +29,14 @@ function getCheckedLabels() {
 describe('OffsetPicker', () => {
   it('turns the last offset off', async () => {
     await renderPicker([3]);
-    await fireEvent.press(screen.getByRole('checkbox', { name: '3 days before' }));
+    await pressControl('checkbox', '3 days before');
 
     expect(getCheckedLabels()).toEqual([]);
   });
 
   it('refuses a sixth offset with a message', async () => {
     await renderPicker([14, 7, 3, 1, 0]);
-    await fireEvent.press(screen.getByRole('checkbox', { name: '30 days before' }));
+    await pressControl('checkbox', '30 days before');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/up to 5 reminders/);
     expect(getCheckedLabels()).toHaveLength(5);

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { generateRecords } from '@dev/sample-data/generated-records';
+import { openTab } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { getRowNames, runRowAction } from '@test/app/row-actions';
 import { buildContext, buildSubscription } from '@test/builders/subscription-builder';
@@ -19,7 +20,7 @@ const MAX_MOUNTED_ROW_COUNT = 30;
 describe.each(['Dashboard', 'Subscriptions'])('on %s', (tabName) => {
   async function renderTab(subscriptions: Subscription[]) {
     await renderApp({ subscriptions });
-    await fireEvent.press(screen.getByRole('tab', { name: tabName }));
+    await openTab(tabName);
   }
 
   it('mounts a bounded number of rows at 5,000 records', async () => {
