@@ -90,17 +90,25 @@ describe('"Mark renewed"', () => {
     expect(repository.data?.subscriptions[0]?.nextRenewal).toBe('2027-04-16');
   });
 
-  it('changes nothing when it is repeated, and says so', async () => {
+  it('changes nothing when it is repeated', async () => {
     const { scheduler, repository } = await renderApp({ subscriptions });
     await sendResponse(scheduler, MARK_RENEWED);
 
     await sendResponse(scheduler, MARK_RENEWED);
 
     expect(repository.data?.subscriptions[0]?.nextRenewal).toBe('2027-02-16');
+  });
+
+  it('says that a repeated one was already applied', async () => {
+    const { scheduler } = await renderApp({ subscriptions });
+
+    await sendResponse(scheduler, MARK_RENEWED);
+    await sendResponse(scheduler, MARK_RENEWED);
+
     expect(screen.getByRole('alert')).toHaveTextContent(/already marked renewed for Jan 16, 2027/);
   });
 
-  it('leaves a canceled record alone, and says so', async () => {
+  it('says that a canceled record was not renewed', async () => {
     const { scheduler } = await renderApp({
       subscriptions: [buildSubscription({ id: subscription.id, status: 'canceled' })],
     });

@@ -70,7 +70,7 @@ describe('useRenewalActions', () => {
     expect(getState().subscriptions).toEqual(subscriptions);
   });
 
-  it('refuses to undo over a later change, and says so', async () => {
+  it('does not undo over a later change', async () => {
     const { runAction, saveRecord, getState } = await renderActions([subscription]);
     await runAction(({ runPrimaryAction }) => runPrimaryAction(subscription, 'renew'));
     await saveRecord({ ...subscription, name: 'Renamed' });
@@ -78,6 +78,15 @@ describe('useRenewalActions', () => {
     await pressButton('Undo');
 
     expect(getState().subscriptions).toMatchObject([{ name: 'Renamed' }]);
+  });
+
+  it('says when a later change prevents Undo', async () => {
+    const { runAction, saveRecord } = await renderActions([subscription]);
+    await runAction(({ runPrimaryAction }) => runPrimaryAction(subscription, 'renew'));
+    await saveRecord({ ...subscription, name: 'Renamed' });
+
+    await pressButton('Undo');
+
     expect(screen.getByRole('alert')).toHaveTextContent(/^Could not undo/);
   });
 

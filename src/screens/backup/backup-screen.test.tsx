@@ -51,7 +51,7 @@ describe('saving', () => {
     expect(await getLastBackupAt()).toBeNull();
   });
 
-  it('reports a failed write and records nothing', async () => {
+  it('records nothing after a failed write', async () => {
     const { files, getLastBackupAt } = await renderBackupScreen();
     files.writeError = new Error('No space left on device.');
     await pressButton('Save to a folder');
@@ -70,14 +70,29 @@ it.each([
   expect(await getLastBackupAt()).toBe(expected);
 });
 
-it('exports a CSV file, which is not a backup', async () => {
-  const { files, getLastBackupAt } = await renderBackupScreen();
-  await pressButton(/^Export as CSV/);
-  await screen.findByRole('heading', { name: 'Export as CSV' });
-  await pressButton('Save to a folder');
-  await screen.findByText('CSV file saved');
-  expect(files.savedFiles).toMatchObject([
-    { mimeType: 'text/csv', text: expect.stringContaining('Gym') },
-  ]);
-  expect(await getLastBackupAt()).toBeNull();
+describe('CSV export', () => {
+  async function saveCsvFile() {
+    await pressButton(/^Export as CSV/);
+    await screen.findByRole('heading', { name: 'Export as CSV' });
+    await pressButton('Save to a folder');
+    await screen.findByText('CSV file saved');
+  }
+
+  it('writes a CSV file that holds the records', async () => {
+    const { files } = await renderBackupScreen();
+
+    await saveCsvFile();
+
+    expect(files.savedFiles).toMatchObject([
+      { mimeType: 'text/csv', text: expect.stringContaining('Gym') },
+    ]);
+  });
+
+  it('does not count as a backup', async () => {
+    const { getLastBackupAt } = await renderBackupScreen();
+
+    await saveCsvFile();
+
+    expect(await getLastBackupAt()).toBeNull();
+  });
 });

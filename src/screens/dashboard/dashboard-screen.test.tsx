@@ -15,11 +15,16 @@ function renderRecords(...records: Partial<Subscription>[]) {
 }
 
 describe('without records', () => {
-  it('shows the empty state without totals or the calendar', async () => {
+  it('shows the empty state without totals', async () => {
     await renderRecords();
 
     expect(screen.getByRole('heading', { name: 'No subscriptions yet' })).toBeVisible();
     expect(screen.queryByText('Monthly total')).toBeNull();
+  });
+
+  it('offers no calendar', async () => {
+    await renderRecords();
+
     expect(screen.queryByRole('button', { name: 'Calendar' })).toBeNull();
   });
 

@@ -16,7 +16,7 @@ const PAID_FOR_FIVE_MONTHS = catchUpRenewals(
   buildContext(),
 );
 
-describe('the figures', () => {
+describe('the cost and reminder cards', () => {
   it("shows the user's share of a shared price", async () => {
     await renderDetail(
       buildSubscription({ priceMinor: 12000, cycle: { kind: 'yearly' }, shareCount: 6 }),

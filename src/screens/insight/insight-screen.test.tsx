@@ -16,7 +16,7 @@ async function openSavings(recordCount: number): Promise<void> {
 }
 
 describe('Insight', () => {
-  it('lists the records that Spending has no room for', async () => {
+  it('lists the records that Spending omits', async () => {
     await openSavings(5);
 
     expect(screen.getAllByRole('button', { name: SAVING_ROW_LABEL })).toHaveLength(5);

@@ -13,12 +13,17 @@ async function openJanuary(subscriptions: Subscription[]): Promise<void> {
 }
 
 describe('MonthCharges', () => {
-  it('lists a shared plan at its full price, and says so', async () => {
+  it('lists a shared plan at its full price', async () => {
     await openJanuary([buildSubscription({ shareCount: 4 })]);
 
     expect(
       screen.getByRole('button', { name: 'Streamly, Renews Jan 16, EUR 10.00, Monthly' }),
     ).toBeOnTheScreen();
+  });
+
+  it('explains why a shared plan counts in full', async () => {
+    await openJanuary([buildSubscription({ shareCount: 4 })]);
+
     expect(screen.getByText('Shared plans count at their full price here.')).toBeOnTheScreen();
   });
 

@@ -30,24 +30,23 @@ async function requestReplacement() {
   await pressButton('Replace my data');
 }
 
-it('says why each unusable file is refused', async () => {
+it.each<[string, (backupText: string) => string | Uint8Array]>([
+  ['This file is empty', () => ''],
+  ['This backup is incomplete', (text) => text.slice(0, 300)],
+  ['This is not a Foredue backup', () => 'Name,Price'],
+  ['Update Foredue first', (text) => text.replace('"version": 1', '"version": 2')],
+  ['This file is not a readable backup', () => Uint8Array.of(0xff, 0xfe)],
+  [
+    'Subscription 1 (Radio) has a missing or invalid “anchorDay”.',
+    (text) => text.replace('"anchorDay": 16', '"anchorDay": 40'),
+  ],
+])('refuses an unusable file with "%s"', async (expectedText, createContent) => {
   const { files } = await renderRestoreScreen([gym]);
-  const text = await buildBackupText({ subscriptions: [radio] });
-  const cases = [
-    ['', 'This file is empty'],
-    [text.slice(0, 300), 'This backup is incomplete'],
-    ['Name,Price', 'This is not a Foredue backup'],
-    [text.replace('"version": 1', '"version": 2'), 'Update Foredue first'],
-    [Uint8Array.of(0xff, 0xfe), 'This file is not a readable backup'],
-    [
-      text.replace('"anchorDay": 16', '"anchorDay": 40'),
-      'Subscription 1 (Radio) has a missing or invalid “anchorDay”.',
-    ],
-  ] as const;
-  for (const [content, expectedText] of cases) {
-    await pickBackupFile(files, content);
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  }
+  const backupText = await buildBackupText({ subscriptions: [radio] });
+
+  await pickBackupFile(files, createContent(backupText));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('names the size limit', async () => {

@@ -101,8 +101,8 @@ describe('adding', () => {
 });
 
 describe('errors', () => {
-  it('shows all of them at once and stores nothing', async () => {
-    const { repository } = await openAddForm();
+  it('shows all of them at once', async () => {
+    await openAddForm();
     await pressControl('switch', 'Free trial');
     await pressButton('Save');
 
@@ -111,6 +111,13 @@ describe('errors', () => {
       'Enter a price.',
       'Pick the day the trial ends.',
     ]);
+  });
+
+  it('stores nothing while there is one', async () => {
+    const { repository } = await openAddForm();
+
+    await pressButton('Save');
+
     expect(await loadRecords(repository)).toEqual([]);
   });
 
