@@ -21,9 +21,13 @@ export async function openImportScreen(page: Page): Promise<void> {
   await pressButton(page, /^Import a list/);
 }
 
-export async function pickFile(page: Page, content: string | Buffer): Promise<void> {
+export async function pickFile(
+  page: Page,
+  content: string | Buffer,
+  buttonName: string | RegExp = /^Choose (a|another) file$/,
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Choose (a|another) file$/);
+  await pressButton(page, buttonName);
   const file = { name: 'picked-file', mimeType: 'text/plain', buffer: Buffer.from(content) };
   await (await fileChooser).setFiles(file);
 }

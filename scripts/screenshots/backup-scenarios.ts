@@ -1,27 +1,14 @@
-import type { Page } from 'playwright-core';
-
 import { buildBackupText } from '@test/builders/backup-builder';
 import { buildContext } from '@test/builders/subscription-builder';
 import { generateRecords } from '@dev/sample-data/generated-records';
 
 import { openBackupScreen, pickFile } from '../file-actions';
-import { pressButton } from '../page-actions';
+import { pressRadio } from '../page-actions';
 import type { Scenario } from './scenario';
-
-type Step = (page: Page) => Promise<unknown>;
+import { chainSteps, type Step } from './steps';
 
 const DOZEN = { sample: 'dozen' } as const;
 const CORRUPT = { database: 'corrupt' } as const;
-
-function chainSteps(...steps: Step[]): Scenario['prepare'] {
-  return async (page) => {
-    for (const step of steps) await step(page);
-  };
-}
-
-function createPressStep(name: string | RegExp): Step {
-  return (page) => pressButton(page, name);
-}
 
 function createPickStep(editText = (text: string) => text): Step {
   return async (page) => {
@@ -30,9 +17,9 @@ function createPickStep(editText = (text: string) => text): Step {
   };
 }
 
-const openRestore = createPressStep(/^Restore from a backup/);
-const selectReplace: Step = (page) => page.getByRole('radio', { name: /^Replace/ }).click();
-const PREVIEW_STEPS = [openBackupScreen, openRestore, createPickStep()];
+const RESTORE_BUTTON = /^Restore from a backup/;
+const selectReplace: Step = (page) => pressRadio(page, /^Replace/);
+const PREVIEW_STEPS = [openBackupScreen, RESTORE_BUTTON, createPickStep()];
 
 const FILE_EDITS: Record<string, (text: string) => string> = {
   empty: () => '',
@@ -48,12 +35,12 @@ export const scenarios: Scenario[] = [
   {
     name: 'backup-shared',
     options: DOZEN,
-    prepare: chainSteps(openBackupScreen, createPressStep('Share backup')),
+    prepare: chainSteps(openBackupScreen, 'Share backup'),
   },
   {
     name: 'backup-csv',
     options: DOZEN,
-    prepare: chainSteps(openBackupScreen, createPressStep(/^Export as CSV/)),
+    prepare: chainSteps(openBackupScreen, /^Export as CSV/),
   },
   {
     name: 'backup-suggestion',
@@ -61,40 +48,40 @@ export const scenarios: Scenario[] = [
     isMain: true,
     prepare: chainSteps(
       openBackupScreen,
-      openRestore,
+      RESTORE_BUTTON,
       createPickStep((text) => text.replace(/"createdAt": "2027/, '"createdAt": "2026')),
-      createPressStep('Restore backup'),
-      createPressStep('Go to Dashboard'),
+      'Restore backup',
+      'Go to Dashboard',
     ),
   },
-  { name: 'restore', options: {}, prepare: chainSteps(openBackupScreen, openRestore) },
+  { name: 'restore', options: {}, prepare: chainSteps(openBackupScreen, RESTORE_BUTTON) },
   ...Object.entries(FILE_EDITS).map(([errorName, editText]) => ({
     name: `restore-error-${errorName}`,
     options: {},
-    prepare: chainSteps(openBackupScreen, openRestore, createPickStep(editText)),
+    prepare: chainSteps(openBackupScreen, RESTORE_BUTTON, createPickStep(editText)),
   })),
   { name: 'restore-new-phone', options: {}, prepare: chainSteps(...PREVIEW_STEPS) },
   { name: 'restore-merge', options: DOZEN, isMain: true, prepare: chainSteps(...PREVIEW_STEPS) },
   {
     name: 'restore-progress',
     options: { ...DOZEN, stalled: 'write' },
-    prepare: chainSteps(...PREVIEW_STEPS, createPressStep('Merge backup')),
+    prepare: chainSteps(...PREVIEW_STEPS, 'Merge backup'),
   },
   {
     name: 'restore-merged',
     options: DOZEN,
-    prepare: chainSteps(...PREVIEW_STEPS, createPressStep('Merge backup')),
+    prepare: chainSteps(...PREVIEW_STEPS, 'Merge backup'),
   },
   { name: 'restore-replace', options: DOZEN, prepare: chainSteps(...PREVIEW_STEPS, selectReplace) },
   {
     name: 'restore-replace-confirmation',
     options: DOZEN,
-    prepare: chainSteps(...PREVIEW_STEPS, selectReplace, createPressStep('Replace my data')),
+    prepare: chainSteps(...PREVIEW_STEPS, selectReplace, 'Replace my data'),
   },
   {
     name: 'restore-finished',
     options: {},
-    prepare: chainSteps(...PREVIEW_STEPS, createPressStep('Restore backup')),
+    prepare: chainSteps(...PREVIEW_STEPS, 'Restore backup'),
   },
   { name: 'recovery-corrupt', options: CORRUPT, isMain: true },
   { name: 'recovery-newer', options: { database: 'newerVersion' } },
@@ -103,11 +90,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'recovery-restore',
     options: CORRUPT,
-    prepare: chainSteps(openRestore, createPickStep()),
+    prepare: chainSteps(RESTORE_BUTTON, createPickStep()),
   },
   {
     name: 'recovery-start-empty',
     options: CORRUPT,
-    prepare: chainSteps(createPressStep('Start with an empty list')),
+    prepare: chainSteps('Start with an empty list'),
   },
 ];

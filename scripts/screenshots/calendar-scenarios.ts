@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import { pressButton, scrollDown } from '../page-actions';
+import { addCanceledRecord } from '../record-actions';
 import type { Scenario } from './scenario';
-import { addCanceledRecord } from './spending-scenarios';
 
 async function openCalendar(page: Page): Promise<void> {
   await pressButton(page, 'Calendar');

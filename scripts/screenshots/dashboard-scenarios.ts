@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { PreviewOptions } from '@dev/preview-options';
 
-import { pressButton, scrollDown } from '../page-actions';
+import { pressButton, scrollDown, scrollToEnd } from '../page-actions';
 import { loadPreview } from '../preview-page';
 import { swipeRow } from '../row-actions';
 import type { Scenario } from './scenario';
@@ -20,7 +20,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'dashboard-scrolled',
     options: { sample: 'dozen' },
-    prepare: (page) => scrollDown(page, 2000),
+    prepare: scrollToEnd,
   },
   {
     name: 'dashboard-swipe',

@@ -1,11 +1,11 @@
 import type { Page } from 'playwright-core';
 
-import { openTab, pressButton, scrollDown } from '../page-actions';
+import { fillSearchField, openTab, pressButton, scrollToEnd } from '../page-actions';
 import type { Scenario } from './scenario';
 
 async function openDetail(page: Page, name: string): Promise<void> {
   await openTab(page, 'Subscriptions');
-  await page.getByRole('searchbox').fill(name);
+  await fillSearchField(page, name);
   await pressButton(page, new RegExp(`^${name}`));
   await page.getByRole('button', { name: 'Edit', exact: true }).waitFor();
 }
@@ -25,8 +25,6 @@ function createScenario(
     },
   };
 }
-
-const scrollToEnd = (page: Page): Promise<void> => scrollDown(page, 2000);
 
 export const scenarios: Scenario[] = [
   createScenario('active', 'Netflix', { isMain: true }),

@@ -1,18 +1,10 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton, scrollDown } from '../page-actions';
+import { fillInput, pressButton, pressRadio, scrollDown } from '../page-actions';
 import type { Scenario } from './scenario';
 
 const EMPTY: Scenario['options'] = { permission: 'granted' };
 const DOZEN: Scenario['options'] = { permission: 'granted', sample: 'dozen' };
-
-async function fillInput(page: Page, name: string, text: string): Promise<void> {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-async function pressRadio(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
 
 async function openForm(page: Page): Promise<void> {
   await pressButton(page, 'Add subscription');

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { openImportScreen, pickFile } from '../file-actions';
-import { pressButton, scrollDown } from '../page-actions';
+import { pressButton, pressRadio, scrollDown } from '../page-actions';
 import type { Scenario } from './scenario';
 
 const DOZEN = { sample: 'dozen' } as const;
@@ -65,9 +65,7 @@ export const scenarios: Scenario[] = [
     pressButton(page, /^Crunchyroll.*Pick a date$/),
   ),
   {
-    ...createScenario('questions', AMBIGUOUS_LIST, (page) =>
-      page.getByRole('radio', { name: 'USD' }).click(),
-    ),
+    ...createScenario('questions', AMBIGUOUS_LIST, (page) => pressRadio(page, 'USD')),
     isMain: true,
   },
   createScenario('more-questions', 'Name,Price\nBike insurance,1.250'),

@@ -2,56 +2,35 @@ import type { Page } from 'playwright-core';
 
 import type { PreviewOptions } from '@dev/preview-options';
 
-import { openTab, pressButton, scrollDown } from '../page-actions';
+import {
+  fillInput,
+  openTab,
+  pressButton,
+  pressRadio,
+  scrollDown,
+  scrollToEnd,
+} from '../page-actions';
+import { addCanceledRecord } from '../record-actions';
 import type { Scenario } from './scenario';
+import { chainSteps, createTabStep, type Step } from './steps';
 
-const SCROLL_TO_END = 5000;
-
-function createScenario(
-  name: string,
-  options: PreviewOptions,
-  prepare?: (page: Page) => Promise<void>,
-  isMain = false,
-): Scenario {
+function createScenario(name: string, options: PreviewOptions, ...steps: Step[]): Scenario {
   return {
     name,
     options,
-    isMain,
-    prepare: async (page) => {
-      await openTab(page, 'Spending');
-      await prepare?.(page);
-    },
+    prepare: chainSteps(createTabStep('Spending'), ...steps),
   };
-}
-
-/** Starts on the empty Dashboard and returns to it. */
-export async function addCanceledRecord(page: Page): Promise<void> {
-  await pressButton(page, 'Add subscription');
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Book club');
-  await page.getByRole('textbox', { name: 'Price', exact: true }).fill('14.50');
-  await pressButton(page, 'Save');
-  await openTab(page, 'Subscriptions');
-  await pressButton(page, /^Book club,/);
-  await pressButton(page, /^Cancel( subscription)?$/);
-  await pressButton(page, 'Mark canceled');
-  await page.getByRole('button', { name: 'Reactivate' }).waitFor();
-  await pressButton(page, 'Back');
-  await openTab(page, 'Dashboard');
 }
 
 async function saveBudget(page: Page, amountText: string): Promise<void> {
   await pressButton(page, 'Set a monthly budget');
-  await page.getByRole('textbox', { name: 'Budget in EUR' }).fill(amountText);
+  await fillInput(page, 'Budget in EUR', amountText);
   await pressButton(page, 'Save');
 }
 
 async function editBudget(page: Page): Promise<void> {
   await saveBudget(page, '150');
   await pressButton(page, /^Monthly budget,/);
-}
-
-async function selectCurrency(page: Page, currency: string): Promise<void> {
-  await page.getByRole('radio', { name: currency }).click();
 }
 
 async function openSecondMonth(page: Page): Promise<void> {
@@ -62,7 +41,7 @@ async function openSecondMonth(page: Page): Promise<void> {
 }
 
 async function openMonthWithoutCharges(page: Page): Promise<void> {
-  await selectCurrency(page, 'JPY');
+  await pressRadio(page, 'JPY');
   await openSecondMonth(page);
 }
 
@@ -74,15 +53,13 @@ async function openInsight(page: Page, insightIndex: number): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  createScenario('spending', { sample: 'dozen' }, undefined, true),
-  createScenario('spending-categories', { sample: 'dozen' }, (page) => scrollDown(page, 480), true),
-  createScenario(
-    'spending-insights',
-    { sample: 'dozen' },
-    (page) => scrollDown(page, SCROLL_TO_END),
-    true,
-  ),
-  createScenario('spending-empty', {}, undefined, true),
+  { ...createScenario('spending', { sample: 'dozen' }), isMain: true },
+  {
+    ...createScenario('spending-categories', { sample: 'dozen' }, (page) => scrollDown(page, 480)),
+    isMain: true,
+  },
+  { ...createScenario('spending-insights', { sample: 'dozen' }, scrollToEnd), isMain: true },
+  { ...createScenario('spending-empty', {}), isMain: true },
   {
     name: 'spending-only-savings',
     options: {},
@@ -91,33 +68,34 @@ export const scenarios: Scenario[] = [
       await openTab(page, 'Spending');
     },
   },
-  createScenario('spending-extremes', { sample: 'extremes' }, undefined, true),
-  createScenario(
-    'spending-extremes-end',
-    { sample: 'extremes' },
-    (page) => scrollDown(page, SCROLL_TO_END),
-    true,
-  ),
+  { ...createScenario('spending-extremes', { sample: 'extremes' }), isMain: true },
+  { ...createScenario('spending-extremes-end', { sample: 'extremes' }, scrollToEnd), isMain: true },
   createScenario('spending-no-forecast', { sample: 'extremes' }, async (page) => {
-    await selectCurrency(page, 'USD');
-    await scrollDown(page, SCROLL_TO_END);
+    await pressRadio(page, 'USD');
+    await scrollToEnd(page);
   }),
   createScenario('spending-500', { sample: '500' }, (page) => scrollDown(page, 420)),
   createScenario('spending-within-budget', { sample: 'dozen' }, (page) => saveBudget(page, '150')),
-  createScenario(
-    'spending-over-budget',
-    { sample: 'dozen' },
-    (page) => saveBudget(page, '100'),
-    true,
-  ),
+  {
+    ...createScenario('spending-over-budget', { sample: 'dozen' }, (page) =>
+      saveBudget(page, '100'),
+    ),
+    isMain: true,
+  },
   createScenario('budget-new', { sample: 'dozen' }, (page) =>
     pressButton(page, 'Set a monthly budget'),
   ),
   createScenario('budget-error', { sample: 'dozen' }, (page) => saveBudget(page, '0')),
-  createScenario('budget-edit', { sample: 'dozen' }, editBudget, true),
-  createScenario('month-charges', { sample: 'dozen' }, openSecondMonth, true),
-  createScenario('month-charges-extremes', { sample: 'extremes' }, openSecondMonth, true),
+  { ...createScenario('budget-edit', { sample: 'dozen' }, editBudget), isMain: true },
+  { ...createScenario('month-charges', { sample: 'dozen' }, openSecondMonth), isMain: true },
+  {
+    ...createScenario('month-charges-extremes', { sample: 'extremes' }, openSecondMonth),
+    isMain: true,
+  },
   createScenario('month-charges-empty', { sample: 'extremes' }, openMonthWithoutCharges),
-  createScenario('insight-price-rises', { sample: '500' }, (page) => openInsight(page, 0), true),
+  {
+    ...createScenario('insight-price-rises', { sample: '500' }, (page) => openInsight(page, 0)),
+    isMain: true,
+  },
   createScenario('insight-savings', { sample: '500' }, (page) => openInsight(page, 1)),
 ];

@@ -1,43 +1,37 @@
 import type { Page } from 'playwright-core';
 
-import { openTab, pressButton, scrollDown } from '../page-actions';
+import { fillSearchField, pressButton, pressRadio, scrollDown } from '../page-actions';
 import { swipeRow } from '../row-actions';
 import type { Scenario } from './scenario';
+import { chainSteps, createTabStep, type Step } from './steps';
 
 const EMPTY_FILTERS = ['All', 'Active', 'Trials', 'Overdue', 'Canceled', 'Archived'];
 
-function onTab(runSteps?: (page: Page) => Promise<void>): Scenario['prepare'] {
-  return async (page) => {
-    await openTab(page, 'Subscriptions');
-    await runSteps?.(page);
-  };
+function createListSteps(...steps: Step[]): Scenario['prepare'] {
+  return chainSteps(createTabStep('Subscriptions'), ...steps);
 }
 
 async function selectFilter(page: Page, filter: string): Promise<void> {
-  await page.getByRole('radio', { name: filter }).click();
-}
-
-async function search(page: Page, query: string): Promise<void> {
-  await page.getByRole('searchbox').fill(query);
+  await pressRadio(page, new RegExp(`^${filter} `));
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'subscriptions', options: { sample: 'dozen' }, isMain: true, prepare: onTab() },
+  { name: 'subscriptions', options: { sample: 'dozen' }, isMain: true, prepare: createListSteps() },
   {
     name: 'subscriptions-scrolled',
     options: { sample: 'dozen' },
-    prepare: onTab((page) => scrollDown(page, 2000)),
+    prepare: createListSteps((page) => scrollDown(page, 2000)),
   },
   {
     name: 'subscriptions-swipe',
     options: { sample: 'dozen' },
     isMain: true,
-    prepare: onTab((page) => swipeRow(page, 'Netflix')),
+    prepare: createListSteps((page) => swipeRow(page, 'Netflix')),
   },
   {
     name: 'subscriptions-undo',
     options: { sample: 'dozen' },
-    prepare: onTab(async (page) => {
+    prepare: createListSteps(async (page) => {
       await swipeRow(page, 'City Gym');
       await pressButton(page, 'Mark renewed');
     }),
@@ -45,38 +39,38 @@ export const scenarios: Scenario[] = [
   {
     name: 'subscriptions-sort',
     options: { sample: 'dozen' },
-    prepare: onTab((page) => pressButton(page, /^Sort by/)),
+    prepare: createListSteps((page) => pressButton(page, /^Sort by/)),
   },
   {
     name: 'subscriptions-canceled',
     options: { sample: 'dozen' },
-    prepare: onTab((page) => selectFilter(page, 'Canceled')),
+    prepare: createListSteps((page) => selectFilter(page, 'Canceled')),
   },
   {
     name: 'subscriptions-search',
     options: { sample: 'dozen' },
-    prepare: onTab((page) => search(page, 'net')),
+    prepare: createListSteps((page) => fillSearchField(page, 'net')),
   },
   {
     name: 'subscriptions-no-match',
     options: { sample: 'dozen' },
     isMain: true,
-    prepare: onTab((page) => search(page, 'yoga')),
+    prepare: createListSteps((page) => fillSearchField(page, 'yoga')),
   },
   ...EMPTY_FILTERS.map((filter) => ({
     name: `subscriptions-empty-${filter.toLowerCase()}`,
     options: {},
-    prepare: onTab((page) => selectFilter(page, filter)),
+    prepare: createListSteps((page) => selectFilter(page, filter)),
   })),
   {
     name: 'subscriptions-extremes',
     options: { sample: 'extremes' },
     isMain: true,
-    prepare: onTab(),
+    prepare: createListSteps(),
   },
   {
     name: 'subscriptions-500',
     options: { sample: '500' },
-    prepare: onTab((page) => scrollDown(page, 9000)),
+    prepare: createListSteps((page) => scrollDown(page, 9000)),
   },
 ];

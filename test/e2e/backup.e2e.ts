@@ -6,7 +6,8 @@ import { buildBackupText } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import { downloadText, openBackupScreen, pickFile } from '../../scripts/file-actions';
-import { openTab, pressButton } from '../../scripts/page-actions';
+import { pressButton } from '../../scripts/page-actions';
+import { eraseAllData } from '../../scripts/record-actions';
 import { expectVisible, testPreview } from './preview-test';
 
 async function saveBackup(page: Page): Promise<string> {
@@ -16,14 +17,6 @@ async function saveBackup(page: Page): Promise<string> {
   return text;
 }
 
-async function eraseAllData(page: Page): Promise<void> {
-  await pressButton(page, 'Erase all data');
-  await page.getByRole('textbox', { name: 'Type ERASE to confirm' }).fill('ERASE');
-  await pressButton(page, 'Erase everything');
-  await openTab(page, 'Dashboard');
-  await expectVisible(page.getByText('No subscriptions yet'));
-}
-
 testPreview(
   'backup, erase and restore returns the same data',
   { sample: 'dozen' },
@@ -31,6 +24,7 @@ testPreview(
     const backupText = await saveBackup(page);
     await pressButton(page, 'Back');
     await eraseAllData(page);
+    await expectVisible(page.getByText('No subscriptions yet'));
 
     await openBackupScreen(page);
     await pressButton(page, /^Restore from a backup/);

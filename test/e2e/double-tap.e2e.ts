@@ -1,13 +1,13 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton } from '../../scripts/page-actions';
+import { fillInput, pressButton } from '../../scripts/page-actions';
 import { getRow } from '../../scripts/row-actions';
 import { expectHidden, expectVisible, testPreview } from './preview-test';
 
 const DOZEN = { sample: 'dozen', panel: 'hidden' } as const;
 const TAP_INTERVAL_MS = 100;
 
-/** Both taps go to the button's position, whatever is there by the second one. */
+/** Both taps go to the button's position, even if another control is there at the second. */
 async function doubleTapButton(page: Page, name: string) {
   await page
     .getByRole('button', { name, exact: true })
@@ -18,7 +18,7 @@ async function doubleTapButton(page: Page, name: string) {
 testPreview('a double tap on Save does not renew the record beneath', DOZEN, async (page) => {
   await getRow(page, 'City Gym').click();
   await pressButton(page, 'Edit');
-  await page.getByRole('textbox', { name: 'Price' }).fill('31');
+  await fillInput(page, 'Price', '31');
 
   await doubleTapButton(page, 'Save');
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { openImportScreen, pickFile } from '../../scripts/file-actions';
-import { pressButton } from '../../scripts/page-actions';
+import { pressButton, pressRadio } from '../../scripts/page-actions';
 import { expectVisible, testPreview } from './preview-test';
 
 const NOW = '2027-01-11T08:00:00Z';
@@ -16,8 +16,8 @@ Total;$130,00;;`;
 testPreview('imports a spreadsheet after its questions', { now: NOW }, async (page) => {
   await pressButton(page, 'Import a list');
   await pickFile(page, LIST);
-  await page.getByRole('radio', { name: 'CAD' }).click();
-  await page.getByRole('radio', { name: '1 Feb 2027' }).click();
+  await pressRadio(page, 'CAD');
+  await pressRadio(page, '1 Feb 2027');
   await expectVisible(page.getByText('Row 5: Parking'));
 
   await pressButton(page, /^City Gym.*Pick a date$/);

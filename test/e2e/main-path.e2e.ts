@@ -2,17 +2,17 @@ import assert from 'node:assert/strict';
 
 import type { Page } from 'playwright-core';
 
-import { pressButton } from '../../scripts/page-actions';
+import { fillInput, fillSearchField, pressButton, pressRadio } from '../../scripts/page-actions';
 import { expectVisible, testPreview } from './preview-test';
 
 /** 10.00 EUR monthly, renewing in 5 days. */
 async function addMonthlyRecord(page: Page) {
   await pressButton(page, 'Add subscription');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Streamly');
-  await page.getByRole('textbox', { name: 'Price' }).fill('10.00');
+  await fillInput(page, 'Name', 'Streamly');
+  await fillInput(page, 'Price', '10.00');
   await pressButton(page, /^Currency/);
-  await page.getByRole('searchbox').fill('EUR');
-  await page.getByRole('radio', { name: /^EUR,/ }).click();
+  await fillSearchField(page, 'EUR');
+  await pressRadio(page, /^EUR,/);
   await pressButton(page, /^Next renewal/);
   await pressButton(page, 'Previous month');
   await pressButton(page, /^Saturday,? 16 January/);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import type { Page } from 'playwright-core';
 
-import { pressButton } from '../../scripts/page-actions';
+import { fillInput, pressButton } from '../../scripts/page-actions';
 import { expectHidden, expectVisible, testPreview } from './preview-test';
 
 /** Counts the taps that reach the page, whichever step caused them. */
@@ -59,7 +59,7 @@ testPreview('adds a record with a picked date in 5 taps', {}, async (page) => {
 testPreview('scrolls back to the first error', {}, async (page) => {
   await pressButton(page, 'Add subscription');
   await pressButton(page, 'Notes and how to cancel');
-  await page.getByRole('textbox', { name: 'Shared between' }).fill('0');
+  await fillInput(page, 'Shared between', '0');
 
   await pressButton(page, 'Save');
 
@@ -72,7 +72,7 @@ testPreview('scrolls back to the first error', {}, async (page) => {
 testPreview('writes once when Save is tapped twice', {}, async (page) => {
   await enterSpotify(page);
 
-  // Both clicks land before React can disable the button.
+  // Both clicks are dispatched before React can disable the button.
   await page.getByRole('button', { name: 'Save' }).evaluate((button: HTMLElement) => {
     button.click();
     button.click();

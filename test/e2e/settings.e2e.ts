@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 
 import type { Page } from 'playwright-core';
 
-import { openTab, pressButton } from '../../scripts/page-actions';
+import {
+  fillInput,
+  fillSearchField,
+  openTab,
+  pressButton,
+  pressRadio,
+} from '../../scripts/page-actions';
+import { eraseAllData } from '../../scripts/record-actions';
 import { expectVisible, testPreview } from './preview-test';
 
 async function openCategories(page: Page) {
@@ -10,18 +17,11 @@ async function openCategories(page: Page) {
   await pressButton(page, /^Categories,/);
 }
 
-async function eraseEverything(page: Page) {
-  await openTab(page, 'Settings');
-  await pressButton(page, 'Erase all data');
-  await page.getByRole('textbox', { name: 'Type ERASE to confirm' }).fill('erase');
-  await pressButton(page, 'Erase everything');
-}
-
 testPreview('keeps a new category and its color after a restart', {}, async (page) => {
   await openCategories(page);
   await pressButton(page, 'Add category');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Allotment');
-  await page.getByRole('radio', { name: 'Lime' }).click();
+  await fillInput(page, 'Name', 'Allotment');
+  await pressRadio(page, 'Lime');
   await pressButton(page, 'Save');
   await expectVisible(page.getByRole('button', { name: 'Allotment, Not used' }));
 
@@ -35,7 +35,7 @@ testPreview('keeps a new category and its color after a restart', {}, async (pag
 testPreview('keeps the records of a renamed category', { sample: 'dozen' }, async (page) => {
   await openCategories(page);
   await pressButton(page, /^Fitness,/);
-  await page.getByRole('textbox', { name: 'Name' }).fill('Exercise');
+  await fillInput(page, 'Name', 'Exercise');
   await pressButton(page, 'Save');
 
   await expectVisible(page.getByRole('button', { name: 'Exercise, 1 subscription' }));
@@ -59,7 +59,7 @@ testPreview(
 );
 
 testPreview('starts empty after an erase and a restart', { sample: 'dozen' }, async (page) => {
-  await eraseEverything(page);
+  await eraseAllData(page);
   await expectVisible(page.getByRole('heading', { name: 'No subscriptions yet' }));
 
   await page.reload();
@@ -69,8 +69,8 @@ testPreview('starts empty after an erase and a restart', { sample: 'dozen' }, as
 
 testPreview('drops the search text on erase', { sample: 'dozen' }, async (page) => {
   await openTab(page, 'Subscriptions');
-  await page.getByRole('searchbox').fill('netflix');
-  await eraseEverything(page);
+  await fillSearchField(page, 'netflix');
+  await eraseAllData(page);
   await expectVisible(page.getByRole('heading', { name: 'No subscriptions yet' }));
 
   await openTab(page, 'Subscriptions');
@@ -82,7 +82,7 @@ testPreview(
   'keeps the records when the erase fails',
   { sample: 'dozen', disk: 'full' },
   async (page) => {
-    await eraseEverything(page);
+    await eraseAllData(page);
     await expectVisible(page.getByText('Nothing was erased. Free some space and try again.'));
 
     await pressButton(page, 'Back');

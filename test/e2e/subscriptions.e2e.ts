@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import type { Locator, Page } from 'playwright-core';
 
-import { openTab, pressButton, scrollDown } from '../../scripts/page-actions';
+import { openTab, pressButton, pressRadio, scrollDown } from '../../scripts/page-actions';
 import { getRow, swipeRow } from '../../scripts/row-actions';
 import { expectHidden, expectVisible, testPreview } from './preview-test';
 
@@ -73,9 +73,9 @@ testPreview('search finds a record by its payment method', DOZEN, async (page) =
 
 testPreview('the filter and sort survive a restart', DOZEN, async (page) => {
   await openTab(page, 'Subscriptions');
-  await page.getByRole('radio', { name: 'Archived 1' }).click();
+  await pressRadio(page, 'Archived 1');
   await pressButton(page, /^Sort by/);
-  await page.getByRole('radio', { name: /^Name/ }).click();
+  await pressRadio(page, /^Name/);
 
   await page.reload();
   await openTab(page, 'Subscriptions');
