@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { startNewRecord } from '@test/app/record-actions';
 import { createTestServices, mountApp, renderApp } from '@test/app/render-app';
+import { openSettings } from '@test/app/settings-actions';
 import { sendResponse } from '@test/app/system-events';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import type { ReminderResponse } from '@/services/reminders/reminder-scheduler';
-import { pressButton } from '@test/app/controls';
+import { pressButton, pressControl } from '@test/app/controls';
 
 const subscription = buildSubscription();
 const subscriptions = [subscription];
@@ -59,6 +60,17 @@ describe('a tap', () => {
     await pressButton('Back');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Unsaved');
+  });
+
+  it('does not ask to discard unsaved default offsets when the record is deleted', async () => {
+    const { scheduler } = await renderApp({ subscriptions });
+    await openSettings(/^Remind me,/);
+    await pressControl('checkbox', '7 days before');
+
+    await sendResponse(scheduler, OPEN_DELETED);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('That subscription has been deleted.');
+    expect(screen.getByRole('checkbox', { name: '7 days before' })).toBeChecked();
   });
 
   it('stays on an unsaved form when the record is deleted', async () => {

@@ -15,6 +15,7 @@ const INPUT_ROUTES: readonly string[] = [
   'SubscriptionForm',
   'CategoryForm',
   'Budget',
+  'DefaultOffsets',
   'Import',
   'Restore',
 ] satisfies (keyof StackParamList)[];
