@@ -4,8 +4,14 @@ const SCROLL_SETTLE_MS = 300;
 /** Longer than any scrollable content of the sample data. */
 const MAX_SCROLL_DISTANCE = 100_000;
 
+/** The guard would receive a wheel event, and a click that Playwright retries scrolls the page. */
+async function waitForTouchGuard(page: Page): Promise<void> {
+  await page.getByTestId('touch-guard').waitFor({ state: 'detached' });
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).last().click();
+  await waitForTouchGuard(page);
 }
 
 export async function pressRadio(page: Page, name: string | RegExp): Promise<void> {

@@ -24,5 +24,7 @@ export function suspendTouches(): void {
 export function TouchGuard(): ReactElement | null {
   const isSuspended = useTouchGuardStore((state) => state.isSuspended);
   // An empty view would be removed by view flattening, and would then receive no touches.
-  return isSuspended ? <View collapsable={false} className="absolute inset-0" /> : null;
+  return isSuspended ? (
+    <View testID="touch-guard" collapsable={false} className="absolute inset-0" />
+  ) : null;
 }
