@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {
   AndroidConfig,
   type ConfigPlugin,
@@ -7,6 +6,7 @@ import {
   withPlugins,
   XML,
 } from 'expo/config-plugins';
+import path from 'node:path';
 
 const NETWORK_PERMISSIONS = [
   'android.permission.INTERNET',

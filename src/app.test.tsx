@@ -1,10 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 
+import { flushAsyncWork } from '@test/app/controls';
 import { createTestServices, mountApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
 import { App } from './app';
-import { flushAsyncWork } from '@test/app/controls';
 
 describe('App', () => {
   it('shows no screen until the data has loaded', async () => {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
-import type { DevEnvironment } from '@dev/dev-environment';
 import { ThemeScope } from '@/shared/theme/theme-scope';
 import { AppText } from '@/shared/ui/app-text';
 import { IconButton } from '@/shared/ui/icon-button';
+import type { DevEnvironment } from '@dev/dev-environment';
 
 import { ReminderControls } from './reminder-controls';
 import { StorageControls } from './storage-controls';

@@ -1,9 +1,9 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 
-import type { Fakes } from '@dev/dev-environment';
 import { MILLISECONDS_PER_DAY } from '@/domain/iso-date';
 import type { ReminderPermission, ReminderResponse } from '@/services/reminders/reminder-scheduler';
 import { Chip } from '@/shared/ui/chip';
+import type { Fakes } from '@dev/dev-environment';
 
 import { NotificationList } from './notification-list';
 import { PanelSection } from './panel-section';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { Chip } from '@/shared/ui/chip';
 import type { DevEnvironment } from '@dev/dev-environment';
 import { SAMPLE_NAMES, storeSampleData, type SampleName } from '@dev/sample-data/sample-data';
-import { Chip } from '@/shared/ui/chip';
 
 import { PanelSection } from './panel-section';
 

@@ -1,6 +1,6 @@
+import { generateRecords } from '@dev/sample-data/generated-records';
 import { buildBackupText } from '@test/builders/backup-builder';
 import { buildContext } from '@test/builders/subscription-builder';
-import { generateRecords } from '@dev/sample-data/generated-records';
 
 import { openBackupScreen, pickFile } from '../file-actions';
 import { pressRadio } from '../page-actions';

@@ -1,7 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-
 import type { Browser } from 'playwright-core';
 
 import { launchChromium } from '../chromium';

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import type { ReminderResponse } from '@/services/reminders/reminder-scheduler';
+import { pressButton, pressControl } from '@test/app/controls';
 import { startNewRecord } from '@test/app/record-actions';
 import { createTestServices, mountApp, renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
 import { sendResponse } from '@test/app/system-events';
 import { buildSubscription } from '@test/builders/subscription-builder';
-
-import type { ReminderResponse } from '@/services/reminders/reminder-scheduler';
-import { pressButton, pressControl } from '@test/app/controls';
 
 const subscription = buildSubscription();
 const subscriptions = [subscription];

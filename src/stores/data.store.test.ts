@@ -1,10 +1,9 @@
-import { FakeClock } from '@dev/stand-ins/fake-clock';
-import { buildSubscription, editSubscription } from '@test/builders/subscription-builder';
-import { InMemoryRepository } from '@test/storage/in-memory-repository';
-
 import { markRenewed } from '@/domain/status-transitions';
 import type { Subscription } from '@/domain/subscription';
 import { createInitialData } from '@/domain/user-data';
+import { FakeClock } from '@dev/stand-ins/fake-clock';
+import { buildSubscription, editSubscription } from '@test/builders/subscription-builder';
+import { InMemoryRepository } from '@test/storage/in-memory-repository';
 
 import { createDataStore } from './data.store';
 

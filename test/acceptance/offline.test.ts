@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { createSqliteRepository } from '@/services/storage/sqlite-repository';
+import { openTab, pressButton } from '@test/app/controls';
+import { addRecord, editPrice, openRecord } from '@test/app/record-actions';
 import { renderApp } from '@test/app/render-app';
 import { getRow, getRowNames } from '@test/app/row-actions';
 import { NodeDatabase } from '@test/storage/node-database';
-
-import { createSqliteRepository } from '@/services/storage/sqlite-repository';
-
-import { addRecord, editPrice, openRecord } from '@test/app/record-actions';
-import { openTab, pressButton } from '@test/app/controls';
 
 const database = new NodeDatabase();
 const networkApi = jest.fn(() => {

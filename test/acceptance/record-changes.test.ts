@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButton, pressControl } from '@test/app/controls';
+import { editPrice, openRecord } from '@test/app/record-actions';
 import { renderApp } from '@test/app/render-app';
 import { getRow, getRowNames } from '@test/app/row-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
-
-import { editPrice, openRecord } from '@test/app/record-actions';
-import { openTab, pressButton, pressControl } from '@test/app/controls';
 
 test('acceptance 5: an edited price is listed and charted beside the earlier one', async () => {
   await renderApp({ subscriptions: [buildSubscription({ priceMinor: 999 })] });

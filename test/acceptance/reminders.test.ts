@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@test/app/controls';
+import { addRecord, startNewRecord } from '@test/app/record-actions';
 import { renderApp } from '@test/app/render-app';
 import { getRow } from '@test/app/row-actions';
-
-import { addRecord, startNewRecord } from '@test/app/record-actions';
-import { pressButton, pressControl } from '@test/app/controls';
 
 test('acceptance 6: a trial counts down and has one reminder for tomorrow', async () => {
   const { scheduler } = await renderApp();

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { openTab, pressButton } from '@test/app/controls';
+import { startNewRecord } from '@test/app/record-actions';
 import { renderApp } from '@test/app/render-app';
 import { getRow } from '@test/app/row-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
 import { InMemoryRepository } from '@test/storage/in-memory-repository';
-
-import { startNewRecord } from '@test/app/record-actions';
-import { openTab, pressButton } from '@test/app/controls';
 
 function getTotalLines() {
   return screen.queryAllByRole('summary').map(({ props }) => props['aria-label']);

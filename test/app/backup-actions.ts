@@ -1,4 +1,5 @@
 import type { FakeFileService } from '@test/files/fake-file-service';
+
 import { pressButton } from './controls';
 import { openSettings } from './settings-actions';
 

@@ -1,13 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { FakeClock } from '@dev/stand-ins/fake-clock';
-import { FakeScheduler } from '@dev/stand-ins/fake-scheduler';
-import { PreviewTimePicker } from '@dev/stand-ins/preview-time-picker';
-import { TODAY } from '@test/builders/subscription-builder';
-import { FakeFileService } from '@test/files/fake-file-service';
-import { InMemoryRepository } from '@test/storage/in-memory-repository';
-
 import { App } from '@/app';
 import type { Category } from '@/domain/category';
 import type { Settings } from '@/domain/settings';
@@ -15,6 +8,13 @@ import type { Subscription } from '@/domain/subscription';
 import { createInitialData } from '@/domain/user-data';
 import type { ReminderPermission } from '@/services/reminders/reminder-scheduler';
 import type { Repository } from '@/services/storage/repository';
+import { FakeClock } from '@dev/stand-ins/fake-clock';
+import { FakeScheduler } from '@dev/stand-ins/fake-scheduler';
+import { PreviewTimePicker } from '@dev/stand-ins/preview-time-picker';
+import { TODAY } from '@test/builders/subscription-builder';
+import { FakeFileService } from '@test/files/fake-file-service';
+import { InMemoryRepository } from '@test/storage/in-memory-repository';
+
 import { waitForTabTransition } from './controls';
 
 interface AppOptions<AppRepository> {

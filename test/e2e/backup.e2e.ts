@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
-
 import type { Page } from 'playwright-core';
 
 import { buildBackupText } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
+import { expectVisible, testPreview } from './preview-test';
 import { downloadText, openBackupScreen, pickFile } from '../../scripts/file-actions';
 import { pressButton } from '../../scripts/page-actions';
 import { eraseAllData } from '../../scripts/record-actions';
-import { expectVisible, testPreview } from './preview-test';
 
 async function saveBackup(page: Page): Promise<string> {
   await openBackupScreen(page);

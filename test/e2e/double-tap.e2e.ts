@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 
+import { expectHidden, expectVisible, testPreview } from './preview-test';
 import { fillInput, pressButton } from '../../scripts/page-actions';
 import { getRow } from '../../scripts/row-actions';
-import { expectHidden, expectVisible, testPreview } from './preview-test';
 
 const DOZEN = { sample: 'dozen', panel: 'hidden' } as const;
 const TAP_INTERVAL_MS = 100;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
+import { expectVisible, testPreview } from './preview-test';
 import { openImportScreen, pickFile } from '../../scripts/file-actions';
 import { pressButton, pressRadio } from '../../scripts/page-actions';
-import { expectVisible, testPreview } from './preview-test';
 
 const NOW = '2027-01-11T08:00:00Z';
 

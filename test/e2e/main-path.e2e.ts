@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
-
 import type { Page } from 'playwright-core';
 
-import { fillInput, fillSearchField, pressButton, pressRadio } from '../../scripts/page-actions';
 import { expectVisible, testPreview } from './preview-test';
+import { fillInput, fillSearchField, pressButton, pressRadio } from '../../scripts/page-actions';
 
 /** 10.00 EUR monthly, renewing in 5 days. */
 async function addMonthlyRecord(page: Page) {

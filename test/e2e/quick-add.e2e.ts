@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
-
 import type { Page } from 'playwright-core';
 
-import { fillInput, pressButton } from '../../scripts/page-actions';
 import { expectHidden, expectVisible, testPreview } from './preview-test';
+import { fillInput, pressButton } from '../../scripts/page-actions';
 
 /** Counts the taps that reach the page, whichever step caused them. */
 async function startTapCounter(page: Page): Promise<() => number> {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-
 import type { Page } from 'playwright-core';
 
+import { expectVisible, testPreview } from './preview-test';
 import {
   fillInput,
   fillSearchField,
@@ -10,7 +10,6 @@ import {
   pressRadio,
 } from '../../scripts/page-actions';
 import { eraseAllData } from '../../scripts/record-actions';
-import { expectVisible, testPreview } from './preview-test';
 
 async function openCategories(page: Page) {
   await openTab(page, 'Settings');

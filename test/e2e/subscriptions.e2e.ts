@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-
 import type { Locator, Page } from 'playwright-core';
 
+import { expectHidden, expectVisible, testPreview } from './preview-test';
 import { openTab, pressButton, pressRadio, scrollDown } from '../../scripts/page-actions';
 import { getRow, swipeRow } from '../../scripts/row-actions';
-import { expectHidden, expectVisible, testPreview } from './preview-test';
 
 const DOZEN = { sample: 'dozen', panel: 'hidden' } as const;
 

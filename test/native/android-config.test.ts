@@ -1,5 +1,5 @@
-import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
+import path from 'node:path';
 
 import {
   mergePermissions,

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { type AndroidConfig, XML } from 'expo/config-plugins';
+import { readFileSync } from 'node:fs';
 
 import { findFiles } from './native-project';
 

@@ -1,6 +1,6 @@
+import plist from '@expo/plist';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import plist from '@expo/plist';
 
 import { getExpoAppleModules, getIosLibraryDirectories } from './linked-libraries';
 import {

@@ -1,6 +1,6 @@
+import type { ESLint, Linter } from 'eslint';
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
-import type { ESLint, Linter } from 'eslint';
 
 import { REPOSITORY_ROOT } from './native-project';
 

@@ -1,8 +1,7 @@
+import { Database } from 'node-sqlite3-wasm';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-import { Database } from 'node-sqlite3-wasm';
 
 import type { SqlConnection, SqlDatabase, SqlValue } from '@/services/storage/sql-database';
 

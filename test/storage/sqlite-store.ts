@@ -1,9 +1,8 @@
-import { FakeClock } from '@dev/stand-ins/fake-clock';
-import { TODAY } from '@test/builders/subscription-builder';
-
 import type { UserData } from '@/domain/user-data';
 import { createSqliteRepository } from '@/services/storage/sqlite-repository';
 import { createDataStore, type DataStore } from '@/stores/data.store';
+import { FakeClock } from '@dev/stand-ins/fake-clock';
+import { TODAY } from '@test/builders/subscription-builder';
 
 import type { NodeDatabase } from './node-database';
 

@@ -1,8 +1,3 @@
-import { FakeClock } from '@dev/stand-ins/fake-clock';
-import { buildCategory } from '@test/builders/backup-builder';
-import { buildContext, buildInput, TODAY } from '@test/builders/subscription-builder';
-import { NodeDatabase } from '@test/storage/node-database';
-
 import { createSaveChanges } from '@/domain/form/form-saving';
 import { deletePayment } from '@/domain/payments';
 import { deletePriceChange } from '@/domain/price-history';
@@ -23,6 +18,10 @@ import {
 } from '@/domain/user-data';
 import { createSqliteRepository } from '@/services/storage/sqlite-repository';
 import { createDataStore } from '@/stores/data.store';
+import { FakeClock } from '@dev/stand-ins/fake-clock';
+import { buildCategory } from '@test/builders/backup-builder';
+import { buildContext, buildInput, TODAY } from '@test/builders/subscription-builder';
+import { NodeDatabase } from '@test/storage/node-database';
 
 import {
   activeRecord,

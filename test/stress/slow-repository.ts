@@ -1,9 +1,8 @@
 import { act } from '@testing-library/react-native';
 
+import type { DataChanges } from '@/domain/user-data';
 import { flushAsyncWork } from '@test/app/controls';
 import { InMemoryRepository } from '@test/storage/in-memory-repository';
-
-import type { DataChanges } from '@/domain/user-data';
 
 /** Holds writes between `pauseWrites` and `resumeWrites`. */
 export class SlowRepository extends InMemoryRepository {

@@ -1,6 +1,5 @@
-import { renderApp } from '@test/app/render-app';
-
 import type { Subscription } from '@/domain/subscription';
+import { renderApp } from '@test/app/render-app';
 import { sendResponse } from '@test/app/system-events';
 
 import { SlowRepository } from './slow-repository';

@@ -1,7 +1,6 @@
+import { createInitialData, type UserData } from '@/domain/user-data';
 import { buildCategory } from '@test/builders/backup-builder';
 import { buildSubscription, editSubscription } from '@test/builders/subscription-builder';
-
-import { createInitialData, type UserData } from '@/domain/user-data';
 
 const initialData = createInitialData('EUR');
 

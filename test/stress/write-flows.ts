@@ -1,8 +1,7 @@
+import type { Subscription } from '@/domain/subscription';
 import { enterText, pressButton, pressControl } from '@test/app/controls';
 import { startNewRecord } from '@test/app/record-actions';
 import { openSettings } from '@test/app/settings-actions';
-
-import type { Subscription } from '@/domain/subscription';
 
 import { tapNotification, type StressServices } from './stress-actions';
 import { activeRecord, canceledRecord, overdueRecord, trialRecord } from './stress-data';

@@ -1,6 +1,6 @@
+import type { ImportField } from './column-roles';
 import { inferDateOrders } from './date-order';
 import { parseDateCell } from './date-parser';
-import type { ImportField } from './column-roles';
 import type {
   DateOrder,
   DecimalSeparator,

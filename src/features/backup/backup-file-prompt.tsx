@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { MAX_BACKUP_MEGABYTE_COUNT } from '@/domain/backup/backup';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
+import { StatusPage } from '@/shared/ui/status-page';
 
 import { getInvalidValueMessage } from './invalid-value-message';
-import { StatusPage } from '@/shared/ui/status-page';
 import type { RestoreError } from './use-restore';
 
 interface BackupFilePromptProps {

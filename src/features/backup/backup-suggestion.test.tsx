@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { pressButton } from '@test/app/controls';
 
 const subscriptions = Array.from({ length: 5 }, () => buildSubscription());
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { ProgressBar } from '@/shared/ui/progress-bar';
-
 import { StatusPage } from '@/shared/ui/status-page';
 
 interface RestoreProgressProps {

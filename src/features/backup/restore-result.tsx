@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/shared/ui/button';
 import { ListGroup } from '@/shared/ui/list-group';
+import { StatusPage } from '@/shared/ui/status-page';
 
 import { CountRow } from './count-row';
-import { StatusPage } from '@/shared/ui/status-page';
 import type { RestoreOutcome } from './use-restore';
 
 interface RestoreResultProps {

@@ -9,12 +9,11 @@ import {
   type MergeCounts,
 } from '@/domain/backup/backup-restoration';
 import { useWrite } from '@/features/use-write';
+import { yieldToUi } from '@/features/yield-to-ui';
 import type { PickErrorCode } from '@/services/files/file-service';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { playHaptic } from '@/shared/theme/haptics';
 import { useAppContext } from '@/stores/app-context';
-
-import { yieldToUi } from '@/features/yield-to-ui';
 
 export type RestoreMode = 'merge' | 'replace';
 export type RestoreError = BackupError | { code: PickErrorCode };

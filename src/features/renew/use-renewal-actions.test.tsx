@@ -1,16 +1,15 @@
 import { act, renderHook, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
+import type { Subscription } from '@/domain/subscription';
+import { AppContext } from '@/stores/app-context';
+import { createAppContext } from '@/stores/app-lifecycle';
+import { flushAsyncWork, pressButton } from '@test/app/controls';
 import { createTestServices } from '@test/app/render-app';
 import { TestUiProviders } from '@test/app/render-ui';
 import { buildSubscription } from '@test/builders/subscription-builder';
 
-import type { Subscription } from '@/domain/subscription';
-import { AppContext } from '@/stores/app-context';
-import { createAppContext } from '@/stores/app-lifecycle';
-
 import { useRenewalActions } from './use-renewal-actions';
-import { flushAsyncWork, pressButton } from '@test/app/controls';
 
 const subscription = buildSubscription();
 

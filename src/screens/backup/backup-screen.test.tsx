@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { openBackupScreen } from '@test/app/backup-actions';
+import { pressButton } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { pressButton } from '@test/app/controls';
 
 const NOW = '2027-01-11T07:00:00.000Z';
 const gym = buildSubscription({ name: 'Gym' });

@@ -5,8 +5,8 @@ import { MAX_BACKUP_MEGABYTE_COUNT, type BackupError } from '@/domain/backup/bac
 import { serializeBackup } from '@/domain/backup/backup-serializer';
 import type { IsoInstant } from '@/domain/iso-date';
 import { getInvalidValueMessage } from '@/features/backup/invalid-value-message';
-import { yieldToUi } from '@/features/yield-to-ui';
 import { useWrite } from '@/features/use-write';
+import { yieldToUi } from '@/features/yield-to-ui';
 import { playHaptic } from '@/shared/theme/haptics';
 import { showToast } from '@/shared/ui/toast';
 import { useAppContext } from '@/stores/app-context';

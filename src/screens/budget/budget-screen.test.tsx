@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/app/render-app';
-import { buildSubscription } from '@test/builders/subscription-builder';
-
 import { StorageError } from '@/services/storage/storage-error';
 import { enterText, openTab, pressButton } from '@test/app/controls';
+import { renderApp } from '@test/app/render-app';
+import { buildSubscription } from '@test/builders/subscription-builder';
 
 /** The monthly total is EUR 10.00. */
 async function openBudget(monthlyBudgets: Record<string, number> = {}) {

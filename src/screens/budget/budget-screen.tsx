@@ -7,6 +7,7 @@ import { createBudgetSchema } from '@/domain/spending/budget';
 import { DiscardSheet } from '@/features/discard-guard/discard-sheet';
 import { useDiscardGuard } from '@/features/discard-guard/use-discard-guard';
 import { useCloseScreen } from '@/features/use-close-screen';
+import type { ScreenProps } from '@/screens/screen-props';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { AppText } from '@/shared/ui/app-text';
 import { Button } from '@/shared/ui/button';
@@ -17,7 +18,6 @@ import { FormLayout } from '@/widgets/form-layout';
 
 import { BudgetAmountCard } from './budget-amount-card';
 import { useSaveBudget } from './use-save-budget';
-import type { ScreenProps } from '@/screens/screen-props';
 
 export function BudgetScreen({ route }: ScreenProps<'Budget'>): ReactElement {
   const { currency } = route.params;

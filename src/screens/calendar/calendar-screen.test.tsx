@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/app/render-app';
-import { buildSubscription, TODAY } from '@test/builders/subscription-builder';
-
 import type { Subscription } from '@/domain/subscription';
 import { pressButton } from '@test/app/controls';
+import { renderApp } from '@test/app/render-app';
+import { buildSubscription, TODAY } from '@test/builders/subscription-builder';
 
 async function openCalendar(subscriptions: Subscription[]): Promise<void> {
   await renderApp({ subscriptions });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText, pressButton, pressControl } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { enterText, pressButton, pressControl } from '@test/app/controls';
 
 const MUSIC = { id: 'music', name: null, color: '#22C55E', builtIn: true };
 

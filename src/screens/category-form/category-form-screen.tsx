@@ -16,6 +16,7 @@ import { useSaveCategory } from '@/features/categories/use-save-category';
 import { DiscardSheet } from '@/features/discard-guard/discard-sheet';
 import { useDiscardGuard } from '@/features/discard-guard/use-discard-guard';
 import { useCloseScreen } from '@/features/use-close-screen';
+import type { ScreenProps } from '@/screens/screen-props';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { Button } from '@/shared/ui/button';
 import { getCategoryIconName } from '@/shared/ui/category-icon-names';
@@ -27,7 +28,6 @@ import { useCategory, useData } from '@/stores/app-context';
 import { FormLayout } from '@/widgets/form-layout';
 
 import { ColorPicker } from './color-picker';
-import type { ScreenProps } from '@/screens/screen-props';
 
 export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);

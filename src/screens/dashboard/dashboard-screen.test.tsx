@@ -1,12 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { Subscription } from '@/domain/subscription';
+import { pressButton } from '@test/app/controls';
 import { createTestServices, mountApp, renderApp } from '@test/app/render-app';
 import { getRow, getRowActions, runRowAction } from '@test/app/row-actions';
 import { setClock } from '@test/app/system-events';
 import { buildSubscription } from '@test/builders/subscription-builder';
-
-import type { Subscription } from '@/domain/subscription';
-import { pressButton } from '@test/app/controls';
 
 const OVERDUE = { name: 'Gym', nextRenewal: '2026-11-10' };
 

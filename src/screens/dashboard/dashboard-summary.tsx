@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { calculateCurrencyTotals } from '@/domain/currency-totals';
 import { BackupSuggestion } from '@/features/backup/backup-suggestion';
 import { useData } from '@/stores/app-context';
-import { TotalsCard } from '@/widgets/totals-card/totals-card';
-
 import { ReminderBanner } from '@/widgets/reminder-banner';
+import { TotalsCard } from '@/widgets/totals-card/totals-card';
 
 /** Everything above the sections. */
 export function DashboardSummary(): ReactElement {

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { flushAsyncWork, pressButton } from '@test/app/controls';
 import { renderDetail } from '@test/app/render-detail';
 import { sendResponse } from '@test/app/system-events';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { flushAsyncWork, pressButton } from '@test/app/controls';
 
 describe('Mark renewed', () => {
   it('writes once when the write finishes between the taps of a double tap', async () => {

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { catchUpRenewals } from '@/domain/status-transitions';
+import { pressButton } from '@test/app/controls';
 import { renderDetail } from '@test/app/render-detail';
 import { buildPriceChange } from '@test/builders/price-change-builder';
 import { buildContext, buildSubscription } from '@test/builders/subscription-builder';
-
-import { catchUpRenewals } from '@/domain/status-transitions';
-import { pressButton } from '@test/app/controls';
 
 const RISEN_PRICE = buildSubscription({
   priceMinor: 1299,

@@ -8,6 +8,7 @@ import { CancelSheet } from '@/features/cancel/cancel-sheet';
 import { DeleteSubscriptionSheet } from '@/features/delete-subscription/delete-subscription-sheet';
 import { useRenewalActions } from '@/features/renew/use-renewal-actions';
 import { useCloseScreen } from '@/features/use-close-screen';
+import type { ScreenProps } from '@/screens/screen-props';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
@@ -23,7 +24,6 @@ import { HeroCard } from './hero-card';
 import { PaymentsCard } from './payments-card';
 import { PriceHistoryCard } from './price-history-card';
 import { RemindersCard } from './reminders-card';
-import type { ScreenProps } from '@/screens/screen-props';
 
 export function DetailScreen({ route }: ScreenProps<'Detail'>): ReactElement {
   const { subscriptionId, showsCancelSheet = false } = route.params;

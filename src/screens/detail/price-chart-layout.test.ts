@@ -1,8 +1,7 @@
-import { buildPriceChange } from '@test/builders/price-change-builder';
-import { TODAY } from '@test/builders/subscription-builder';
-
 import { createPriceSeries, listPriceEntries } from '@/domain/price-timeline';
 import type { PriceChange } from '@/domain/subscription';
+import { buildPriceChange } from '@test/builders/price-change-builder';
+import { TODAY } from '@test/builders/subscription-builder';
 
 import { calculateChartSteps } from './price-chart-layout';
 

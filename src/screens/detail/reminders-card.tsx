@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { getNextReminder } from '@/domain/reminders/upcoming-reminders';
 import type { Subscription } from '@/domain/subscription';
-import { ReminderBanner } from '@/widgets/reminder-banner';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { useData } from '@/stores/app-context';
+import { ReminderBanner } from '@/widgets/reminder-banner';
 
 import { NoticeCard } from './notice-card';
 

@@ -1,14 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createBuiltInCategories } from '@/domain/category';
+import { createDefaultSettings } from '@/domain/settings';
+import { enterText, flushAsyncWork, openTab, pressButton, pressControl } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
 import { buildCategory } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
-
-import { createBuiltInCategories } from '@/domain/category';
-import { createDefaultSettings } from '@/domain/settings';
-import { enterText, flushAsyncWork, openTab, pressButton, pressControl } from '@test/app/controls';
 
 const EXPORT_FILE = { name: 'list.csv', mimeType: 'text/csv', text: 'Streamly' } as const;
 

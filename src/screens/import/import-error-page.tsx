@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_IMPORT_MEGABYTE_COUNT, MAX_IMPORT_RECORD_COUNT } from '@/domain/import/import-types';
-import { StatusPage } from '@/shared/ui/status-page';
 import type { ImportError } from '@/features/import/use-import-file';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { Button } from '@/shared/ui/button';
+import { StatusPage } from '@/shared/ui/status-page';
 
 interface ImportErrorPageProps {
   error: ImportError;

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Subscription } from '@/domain/subscription';
+import { doubleTapButton, pressButton, pressControl } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
 import { LIST_HEADER } from '@test/builders/import-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { doubleTapButton, pressButton, pressControl } from '@test/app/controls';
 
 const GYM_ROW = 'Gym,€10,monthly,2027-02-01';
 const UNDATED_ROW = 'Mail,€2,yearly,';

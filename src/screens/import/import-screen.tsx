@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useCloseScreen } from '@/features/use-close-screen';
-import { StatusPage } from '@/shared/ui/status-page';
 import { useImportFile } from '@/features/import/use-import-file';
+import { useCloseScreen } from '@/features/use-close-screen';
 import { useTheme } from '@/shared/theme/use-theme';
 import { Button } from '@/shared/ui/button';
 import { IconButton } from '@/shared/ui/icon-button';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
+import { StatusPage } from '@/shared/ui/status-page';
 
 import { ImportErrorPage } from './import-error-page';
 import { ImportIntro } from './import-intro';

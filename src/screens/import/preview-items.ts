@@ -1,6 +1,6 @@
 import { isDateMissing } from '@/domain/import/import-changes';
-import { getQuestionKey, isQuestionAnswered } from '@/domain/import/import-questions';
 import type { DuplicateEntry, ImportPlan } from '@/domain/import/import-plan';
+import { getQuestionKey, isQuestionAnswered } from '@/domain/import/import-questions';
 import type {
   ImportColumn,
   ImportedSubscription,

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { calculateInsight } from '@/domain/spending/insights';
 import { useCloseScreen } from '@/features/use-close-screen';
+import type { ScreenProps } from '@/screens/screen-props';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
 import { useData } from '@/stores/app-context';
 import { InsightRow } from '@/widgets/insight/insight-row';
 import { INSIGHT_STYLES, InsightSummary } from '@/widgets/insight/insight-summary';
-import type { ScreenProps } from '@/screens/screen-props';
 import { ScreenList } from '@/widgets/screen-list';
 
 export function InsightScreen({ route }: ScreenProps<'Insight'>): ReactElement {

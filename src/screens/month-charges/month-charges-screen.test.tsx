@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Subscription } from '@/domain/subscription';
 import { openTab, pressButton } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { buildSubscription } from '@test/builders/subscription-builder';
-
-import type { Subscription } from '@/domain/subscription';
 
 async function openJanuary(subscriptions: Subscription[]): Promise<void> {
   await renderApp({ subscriptions });

@@ -9,16 +9,16 @@ import {
 import { filterCharges } from '@/domain/calendar/charge-totals';
 import { getMonthRange } from '@/domain/iso-date';
 import { useCloseScreen } from '@/features/use-close-screen';
+import type { ScreenProps } from '@/screens/screen-props';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
 import { useData } from '@/stores/app-context';
 import { BillingEventRow } from '@/widgets/billing-event-row/billing-event-row';
+import { ScreenList } from '@/widgets/screen-list';
 
 import { MonthSummary } from './month-summary';
-import type { ScreenProps } from '@/screens/screen-props';
-import { ScreenList } from '@/widgets/screen-list';
 
 export function MonthChargesScreen({ route }: ScreenProps<'MonthCharges'>): ReactElement {
   const { currency } = route.params;

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@test/app/controls';
 import { createTestServices, mountApp, renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { pressButton, pressControl } from '@test/app/controls';
 
 const NOTIFICATIONS = /^Notifications,/;
 

@@ -5,7 +5,6 @@ import { Platform, ScrollView, View } from 'react-native';
 
 import { useCloseScreen } from '@/features/use-close-screen';
 import { useWrite } from '@/features/use-write';
-import { ReminderBanner } from '@/widgets/reminder-banner';
 import { AppText } from '@/shared/ui/app-text';
 import { ListGroup } from '@/shared/ui/list-group';
 import { ListRow, ListSwitchRow } from '@/shared/ui/list-row';
@@ -15,6 +14,7 @@ import { showToast } from '@/shared/ui/toast';
 import { useBottomPadding } from '@/shared/ui/use-bottom-padding';
 import { useData, useReminders } from '@/stores/app-context';
 import { selectReminderWarning } from '@/stores/reminder.store';
+import { ReminderBanner } from '@/widgets/reminder-banner';
 
 import { PermissionCard } from './permission-card';
 

@@ -6,6 +6,7 @@ import { sortPayments } from '@/domain/payments';
 import type { Subscription } from '@/domain/subscription';
 import { useDeletePayment } from '@/features/delete-payment/use-delete-payment';
 import { useCloseScreen } from '@/features/use-close-screen';
+import type { ScreenProps } from '@/screens/screen-props';
 import { SIZES } from '@/shared/theme/tokens';
 import { AppText } from '@/shared/ui/app-text';
 import { GradientCard } from '@/shared/ui/gradient-card';
@@ -17,7 +18,6 @@ import { useSubscription } from '@/stores/app-context';
 import { PaidSoFar } from '@/widgets/paid-so-far';
 import { PaymentRow } from '@/widgets/payment-row';
 import { RecordNotFound } from '@/widgets/record-not-found';
-import type { ScreenProps } from '@/screens/screen-props';
 
 interface PaymentListProps {
   subscription: Subscription;

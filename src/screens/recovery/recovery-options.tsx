@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatusPage } from '@/shared/ui/status-page';
 import { useWrite } from '@/features/use-write';
 import type { StorageErrorCode } from '@/services/storage/storage-error';
 import { Button } from '@/shared/ui/button';
 import { ConfirmSheet } from '@/shared/ui/confirm-sheet';
 import type { IconName } from '@/shared/ui/icon';
 import { Screen } from '@/shared/ui/screen';
+import { StatusPage } from '@/shared/ui/status-page';
 import { hideToast, showToast } from '@/shared/ui/toast';
 import { useAppContext, useData } from '@/stores/app-context';
 

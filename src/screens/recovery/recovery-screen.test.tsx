@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import type { StorageErrorCode } from '@/services/storage/storage-error';
 import { pickBackupFile } from '@test/app/backup-actions';
+import { pressButton } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { buildBackupText, buildUserData } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
 import { InMemoryRepository } from '@test/storage/in-memory-repository';
-import { pressButton } from '@test/app/controls';
 
 const gym = buildSubscription({ name: 'Gym' });
 const radio = buildSubscription({ name: 'Radio' });

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import type { Subscription } from '@/domain/subscription';
 import { openBackupScreen, pickBackupFile } from '@test/app/backup-actions';
+import { flushAsyncWork, pressButton, pressControl } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { buildBackupText } from '@test/builders/backup-builder';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { flushAsyncWork, pressButton, pressControl } from '@test/app/controls';
 
 const gym = buildSubscription({ name: 'Gym' });
 const radio = buildSubscription({ name: 'Radio' });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
-import { pressButton, pressControl } from '@test/app/controls';
 
 describe('SettingsScreen', () => {
   it('shows the permission that the system reports', async () => {

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/app/render-app';
-import { buildSubscription, editSubscription } from '@test/builders/subscription-builder';
-
 import * as forecast from '@/domain/spending/forecast';
 import type { Subscription } from '@/domain/subscription';
 import { openTab, pressButton, pressControl } from '@test/app/controls';
+import { renderApp } from '@test/app/render-app';
+import { buildSubscription, editSubscription } from '@test/builders/subscription-builder';
 
 async function openSpending(...subscriptions: Subscription[]): Promise<void> {
   await renderApp({ subscriptions });

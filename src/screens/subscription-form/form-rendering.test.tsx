@@ -1,7 +1,6 @@
-import { renderApp } from '@test/app/render-app';
-
 import { AppText } from '@/shared/ui/app-text';
 import { enterText, flushAsyncWork, pressButton } from '@test/app/controls';
+import { renderApp } from '@test/app/render-app';
 
 // Every field renders its label through `AppText`, so the calls show which fields rendered. Jest
 // runs without React Compiler, so no memoization hides a render.

@@ -1,13 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { renderApp } from '@test/app/render-app';
-import { buildSubscription } from '@test/builders/subscription-builder';
-
 import type { Subscription } from '@/domain/subscription';
 import type { Repository } from '@/services/storage/repository';
 import { StorageError } from '@/services/storage/storage-error';
 import { enterText, pressButton, pressControl } from '@test/app/controls';
+import { renderApp } from '@test/app/render-app';
+import { buildSubscription } from '@test/builders/subscription-builder';
 
 async function loadRecords(repository: Repository) {
   return (await repository.load())?.subscriptions;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { ScreenProps } from '@/screens/screen-props';
 import { useSubscription } from '@/stores/app-context';
 import { RecordNotFound } from '@/widgets/record-not-found';
 
 import { SubscriptionForm } from './subscription-form';
-import type { ScreenProps } from '@/screens/screen-props';
 
 export function SubscriptionFormScreen({ route }: ScreenProps<'SubscriptionForm'>): ReactElement {
   const subscriptionId = route.params?.subscriptionId;

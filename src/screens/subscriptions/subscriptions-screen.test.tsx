@@ -1,12 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp } from '@test/app/render-app';
-import { getRow, getRowActions, getRowNames, runRowAction } from '@test/app/row-actions';
-import { buildSubscription } from '@test/builders/subscription-builder';
-
 import type { Subscription } from '@/domain/subscription';
 import { resetListPreferences, updateListPreferences } from '@/stores/list-preferences.store';
 import { openTab, pressButton, pressControl } from '@test/app/controls';
+import { renderApp } from '@test/app/render-app';
+import { getRow, getRowActions, getRowNames, runRowAction } from '@test/app/row-actions';
+import { buildSubscription } from '@test/builders/subscription-builder';
 
 const RECORDS = [
   buildSubscription({ name: 'Streamly' }),

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { openSettings } from '@test/app/settings-actions';
 import { buildSubscription } from '@test/builders/subscription-builder';
-import { pressButton } from '@test/app/controls';
 
 function openUpcomingReminders() {
   return openSettings(/^Notifications,/, /^Upcoming reminders,/);

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCloseScreen } from '@/features/use-close-screen';
-import { ReminderBanner } from '@/widgets/reminder-banner';
 import { Banner } from '@/shared/ui/banner';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { Screen } from '@/shared/ui/screen';
 import { StackHeader } from '@/shared/ui/stack-header';
 import { useReminders } from '@/stores/app-context';
+import { ReminderBanner } from '@/widgets/reminder-banner';
 import { ScreenList } from '@/widgets/screen-list';
 
 import { DayHeader } from './day-header';

@@ -1,9 +1,9 @@
 import type { PlannedReminder } from '@/domain/reminders/upcoming-reminders';
 import type { ScheduledReminder } from '@/domain/scheduled-reminder';
 
-import type { Repository } from '../storage/repository';
 import type { ReminderNotification } from './reminder-scheduler';
 import { MAX_ZONE_SHIFT_MILLISECONDS } from './target-schedule';
+import type { Repository } from '../storage/repository';
 
 /**
  * Mirrors the schedule in the `scheduled_reminders` table, which is how a reminder that the user

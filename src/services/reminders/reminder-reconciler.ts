@@ -1,8 +1,6 @@
 import type { PlannedReminder } from '@/domain/reminders/upcoming-reminders';
 import type { Subscription } from '@/domain/subscription';
 
-import type { Clock } from '../clock/clock';
-import type { Repository } from '../storage/repository';
 import { createContentCache } from './content-cache';
 import {
   createNoticeContent,
@@ -17,6 +15,8 @@ import {
   type ReminderScheduler,
 } from './reminder-scheduler';
 import { createTargetSchedule } from './target-schedule';
+import type { Clock } from '../clock/clock';
+import type { Repository } from '../storage/repository';
 
 interface ReconcilerOptions {
   scheduler: ReminderScheduler;

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@test/app/controls';
+import { renderUi } from '@test/app/render-ui';
+
 import { Button } from './button';
 import { DateField } from './date-field';
 import { SelectField } from './select-field';
-import { pressButton, pressControl } from '@test/app/controls';
-import { renderUi } from '@test/app/render-ui';
 
 describe('SelectField', () => {
   const options = ['Music', 'École', 'C++ (books)'].map((label) => ({ value: label, label }));

@@ -1,6 +1,5 @@
-import { selectServiceGlyphs } from '../../../scripts/service-glyph-selection';
-
 import serviceGlyphs from './service-glyphs.json';
+import { selectServiceGlyphs } from '../../../scripts/service-glyph-selection';
 
 const MAX_SIZE_BYTES = 170_000;
 

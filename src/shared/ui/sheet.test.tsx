@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from './button';
-import { ConfirmSheet } from './confirm-sheet';
 import { pressButton } from '@test/app/controls';
 import { renderUi } from '@test/app/render-ui';
+
+import { Button } from './button';
+import { ConfirmSheet } from './confirm-sheet';
 
 function TwoStepConfirmation(): ReactElement {
   const [stepNumber, setStepNumber] = useState(0);

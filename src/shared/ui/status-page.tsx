@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { Tone } from '@/shared/theme/tokens';
+
 import { EmptyState } from './empty-state';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';

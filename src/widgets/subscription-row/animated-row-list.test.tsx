@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Subscription } from '@/domain/subscription';
 import { generateRecords } from '@dev/sample-data/generated-records';
 import { openTab } from '@test/app/controls';
 import { renderApp } from '@test/app/render-app';
 import { getRowNames, runRowAction } from '@test/app/row-actions';
 import { buildContext, buildSubscription } from '@test/builders/subscription-builder';
-
-import type { Subscription } from '@/domain/subscription';
 
 import { RowLayout } from './row-layout';
 
