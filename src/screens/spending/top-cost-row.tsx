@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordCost } from '@/domain/spending/cost-breakdown';
-import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { useCategory } from '@/stores/app-context';
 import { RecordLinkRow } from '@/widgets/record-link-row';
+import { useBilledPriceText } from '@/widgets/use-billed-price-text';
 
 interface TopCostRowProps {
   cost: RecordCost;
@@ -15,15 +15,11 @@ interface TopCostRowProps {
 export function TopCostRow({
   cost: { subscription, monthlyMinor },
 }: TopCostRowProps): ReactElement {
-  const { categoryId, priceMinor, currency, cycle, shareCount } = subscription;
+  const { categoryId, priceMinor, currency, shareCount } = subscription;
   const { t } = useTranslation('spending');
-  const { formatMoney } = useFormatters();
-  const { getCategoryName, getCycleLabel } = useLabels();
+  const { getCategoryName } = useLabels();
   const category = useCategory(categoryId);
-  const billedPrice = t('billedPrice', {
-    amount: formatMoney(priceMinor, currency),
-    cycle: getCycleLabel(cycle),
-  });
+  const billedPrice = useBilledPriceText(subscription);
 
   return (
     <RecordLinkRow

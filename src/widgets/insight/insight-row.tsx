@@ -7,6 +7,7 @@ import type { PriceTerms } from '@/domain/subscription';
 import { useFormatters } from '@/shared/i18n/use-formatters';
 import { useLabels } from '@/shared/i18n/use-labels';
 import { RecordLinkRow } from '@/widgets/record-link-row';
+import { useBilledPriceText } from '@/widgets/use-billed-price-text';
 
 interface InsightRowProps {
   kind: InsightKind;
@@ -16,8 +17,9 @@ interface InsightRowProps {
 export function InsightRow({ kind, item }: InsightRowProps): ReactElement {
   const { subscription, previousPrice, yearlyMinor } = item;
   const { t } = useTranslation('spending');
-  const { formatAmount, formatMoney } = useFormatters();
+  const { formatAmount } = useFormatters();
   const { getCycleLabel } = useLabels();
+  const billedPrice = useBilledPriceText(subscription);
 
   function describeRise(previous: PriceTerms): string {
     const hasSameCycle = isSameCycle(previous.cycle, subscription.cycle);
@@ -33,11 +35,7 @@ export function InsightRow({ kind, item }: InsightRowProps): ReactElement {
     });
   }
 
-  const { priceMinor, currency, cycle, shareCount } = subscription;
-  const billedPrice = t('billedPrice', {
-    amount: formatMoney(priceMinor, currency),
-    cycle: getCycleLabel(cycle),
-  });
+  const { currency, shareCount } = subscription;
 
   return (
     <RecordLinkRow
