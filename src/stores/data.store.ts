@@ -34,8 +34,8 @@ export interface DataState extends UserData, ClockReading {
   load: () => Promise<void>;
   refreshClock: () => void;
   /**
-   * The only write path: the state changes after the repository has stored the changes. Resolves to
-   * whether anything was written, and rejects with a `StorageError`.
+   * Changes the state only after the repository has stored the changes. Resolves to whether
+   * anything was written, and rejects with a `StorageError`.
    */
   commit: (createChanges: ChangeFactory, onProgress?: ProgressListener) => Promise<boolean>;
   updateSettings: (changedSettings: Partial<Settings>) => Promise<boolean>;
